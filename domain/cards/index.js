@@ -1,0 +1,3 @@
+export * from './familyCard.js';
+export * from './renewal.js';
+export * from './suggestions.js';
