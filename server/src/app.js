@@ -1,0 +1,39 @@
+import { fileURLToPath } from 'node:url';
+import autoload from '@fastify/autoload';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import Fastify, { LogController } from 'fastify';
+import { createCipher } from './cipher.js';
+import { createLogger } from './logger.js';
+import authentication from './plugins/authentication.js';
+import errorHandling from './plugins/errorHandling.js';
+import openApi from './plugins/openApi.js';
+import rateLimits from './plugins/rateLimits.js';
+import validation from './plugins/validation.js';
+
+/**
+ * Builds the app without listening. Services and jobs receive `app.dependencies`.
+ * Each `modules/<resource>/routes.js` is registered automatically.
+ */
+export function buildApp({ config, logger = createLogger(config), ...adapters }) {
+  const app = Fastify({
+    loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: true }),
+  });
+  const cipher = createCipher(config.encryptionKey);
+  app.decorate('dependencies', { config, logger, cipher, ...adapters });
+
+  app.register(helmet);
+  app.register(multipart);
+  app.register(validation);
+  app.register(errorHandling);
+  app.register(openApi);
+  app.register(rateLimits);
+  app.register(authentication);
+  app.register(autoload, {
+    dir: fileURLToPath(new URL('modules', import.meta.url)),
+    matchFilter: (path) => path.endsWith('/routes.js'),
+    dirNameRoutePrefix: false,
+  });
+  return app;
+}

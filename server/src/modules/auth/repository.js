@@ -1,0 +1,55 @@
+export async function replaceSignInCode(database, { phoneHash, codeHash, expiresAt }) {
+  await database.query(
+    `INSERT INTO sign_in_codes (phone_hash, code_hash, expires_at) VALUES ($1, $2, $3)
+     ON CONFLICT (phone_hash) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0`,
+    [phoneHash, codeHash, expiresAt],
+  );
+}
+
+/** Returns the attempt count, this attempt included, or null if there is no unexpired code. */
+export async function incrementAttemptCount(database, { phoneHash, now }) {
+  const row = await database.queryRow(
+    `UPDATE sign_in_codes SET attempt_count = attempt_count + 1
+     WHERE phone_hash = $1 AND expires_at > $2
+     RETURNING attempt_count`,
+    [phoneHash, now],
+  );
+  return row?.attemptCount ?? null;
+}
+
+/** Returns true for the single caller that deleted the matching code. */
+export async function consumeSignInCode(database, { phoneHash, codeHash }) {
+  const { rowCount } = await database.query(
+    'DELETE FROM sign_in_codes WHERE phone_hash = $1 AND code_hash = $2',
+    [phoneHash, codeHash],
+  );
+  return rowCount === 1;
+}
+
+export async function insertSession(database, { tokenHash, userId, expiresAt }) {
+  await database.query(
+    'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)',
+    [tokenHash, userId, expiresAt],
+  );
+}
+
+export function findSessionUser(database, { tokenHash, now }) {
+  // Runs on every request, so it is a named, prepared statement.
+  return database.queryRow({
+    name: 'findSessionUser',
+    text: `SELECT users.id, users.phone, users.role, sessions.id AS session_id
+           FROM sessions JOIN users ON users.id = sessions.user_id
+           WHERE sessions.token_hash = $1 AND sessions.expires_at > $2`,
+    values: [tokenHash, now],
+  });
+}
+
+export async function deleteSession(database, sessionId) {
+  await database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+export async function deleteExpiredCredentials(database, now) {
+  await database.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
+  await database.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+  await database.query('DELETE FROM rate_limit_counters WHERE expires_at <= $1', [now]);
+}

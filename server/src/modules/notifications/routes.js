@@ -1,0 +1,34 @@
+import { newestFirstPagination } from '../../database/pagination.js';
+import { NotFoundError } from '../../errors.js';
+import * as repository from './repository.js';
+import * as schemas from './schemas.js';
+
+export default async function registerNotificationRoutes(app) {
+  const { database, clock } = app.dependencies;
+
+  app.get('/notifications', { schema: schemas.listNotifications }, async (request) => {
+    const userId = request.user.id;
+    const after = newestFirstPagination.decodeCursor(request.query.cursor);
+    const rows = await repository.listNotifications(database, { userId, after });
+    const unreadCount = await repository.countUnreadNotifications(database, userId);
+    return { ...newestFirstPagination.buildPage(rows), unreadCount };
+  });
+
+  app.put('/notifications/read', { schema: schemas.markAllRead }, async (request, reply) => {
+    await repository.markAllNotificationsRead(database, {
+      userId: request.user.id,
+      readAt: clock.now(),
+    });
+    return reply.code(204).send();
+  });
+
+  app.put('/notifications/:id/read', { schema: schemas.markRead }, async (request, reply) => {
+    const isFound = await repository.markNotificationRead(database, {
+      userId: request.user.id,
+      notificationId: request.params.id,
+      readAt: clock.now(),
+    });
+    if (!isFound) throw new NotFoundError('Notification');
+    return reply.code(204).send();
+  });
+}
