@@ -1,0 +1,3 @@
+export function CardMatches() {
+  return null;
+}

@@ -1,0 +1,7 @@
+import { InboxEffects } from './InboxEffects';
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const notificationsFeature = {
+  screens: { Notifications: NotificationsScreen },
+  SessionEffects: InboxEffects,
+};

@@ -1,0 +1,3 @@
+import { OperatorDataScreen } from './OperatorDataScreen';
+
+export const operatorDataFeature = { tabScreens: { DataTab: OperatorDataScreen } };

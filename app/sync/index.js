@@ -1,0 +1,3 @@
+import { SyncEffects } from './SyncEffects';
+
+export const syncFeature = { SessionEffects: SyncEffects };

@@ -1,0 +1,45 @@
+import { useContext, useImperativeHandle, useRef } from 'react';
+import { View } from 'react-native';
+import { ScrollContext } from '@/contexts/ScrollContext';
+import { useAnnouncedError } from '@/hooks/useAnnouncedError';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+/** The label, hint and error around an input. `ref.focus()` scrolls it into view. */
+export function Field({ ref, label, hint, errorCode, children }) {
+  const viewRef = useRef(null);
+  const scrollToView = useContext(ScrollContext);
+  const errorMessage = useAnnouncedError(errorCode && { code: errorCode });
+  useImperativeHandle(ref, () => ({ focus: () => scrollToView?.(viewRef.current) }));
+
+  return (
+    <View ref={viewRef} collapsable={false} className="gap-2">
+      {label ? (
+        <Text variant="secondary" isBold>
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {errorMessage && (
+        <View role="alert" className="flex-row gap-1.5">
+          <Icon name="alert-circle" size={22} color="rose" />
+          <Text variant="secondary" color="rose" className="flex-1">
+            {errorMessage}
+          </Text>
+        </View>
+      )}
+      {hint && !errorMessage ? (
+        <Text variant="secondary" color="gray">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+export function getInputBoxClassName({ errorCode, isFocused }) {
+  const baseClassName = 'min-h-14 flex-row items-center gap-2 rounded-xl';
+  if (errorCode) return `${baseClassName} border-2 border-rose-700 bg-rose-50 px-[13px]`;
+  if (isFocused) return `${baseClassName} border-2 border-purple-600 bg-white px-[13px]`;
+  return `${baseClassName} border border-gray-500 bg-gray-100 px-3.5`;
+}

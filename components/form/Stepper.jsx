@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { Field } from './Field';
+
+export function Stepper({
+  label,
+  value,
+  min,
+  max,
+  step = 1,
+  formatValue = String,
+  onChange,
+  ...fieldProps
+}) {
+  const { t } = useTranslation();
+
+  function changeValue(difference) {
+    const newValue = Math.min(Math.max(value + difference, min), max);
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(formatValue(newValue));
+  }
+
+  return (
+    <Field {...fieldProps}>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text isBold>{label}</Text>
+        <View className="ml-auto max-w-full flex-row items-center gap-1">
+          <IconButton
+            icon="remove"
+            color="purple"
+            background="purple"
+            label={t('common.decrease', { label })}
+            disabled={value <= min}
+            onPress={() => changeValue(-step)}
+          />
+          <Text isBold className="min-w-16 shrink text-center">
+            {formatValue(value)}
+          </Text>
+          <IconButton
+            icon="add"
+            color="purple"
+            background="purple"
+            label={t('common.increase', { label })}
+            disabled={value >= max}
+            onPress={() => changeValue(step)}
+          />
+        </View>
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,3 @@
+export const INSURER_PHONE = '1577-1000';
+export const DEMENTIA_HELPLINE_PHONE = '1899-9988';
+export const DISABILITY_SUPPORT_PHONE = '1355';

@@ -1,0 +1,3 @@
+import { createRequiredContext } from './createRequiredContext';
+
+export const [AdaptersProvider, useAdapters] = createRequiredContext('AdaptersProvider');

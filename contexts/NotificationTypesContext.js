@@ -1,0 +1,6 @@
+import { createRequiredContext } from './createRequiredContext';
+
+/** Holds the `notificationTypes` of every feature. */
+export const [NotificationTypesProvider, useNotificationTypes] = createRequiredContext(
+  'NotificationTypesProvider',
+);

@@ -1,0 +1,54 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
+import { queryClient } from '@/services/queryClient';
+import { createAccountData } from '@/stores/accountData';
+import { outboxStore } from '@/stores/outboxStore';
+import { createOutboxFlusher } from '@/stores/outboxSync';
+import { createKeyValueStorage } from '@/stores/persistence';
+import { useAdapters } from './AdaptersContext';
+import { createRequiredContext } from './createRequiredContext';
+
+// Increment when the shape of a persisted response changes. The cache is then refetched.
+const READ_CACHE_VERSION = '1';
+
+const [SessionContext, useSession] = createRequiredContext('SessionProvider');
+
+/** Returns the signed-in account's data (see createAccountData) and `flushOutbox`. */
+export { useSession };
+
+function createSession(adapters, accountId) {
+  const accountData = createAccountData(adapters, accountId);
+  return { ...accountData, flushOutbox: createOutboxFlusher(accountData.getStore(outboxStore)) };
+}
+
+function buildReadCacheOptions(storage) {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: createKeyValueStorage(storage),
+      key: 'readCache',
+    }),
+    buster: READ_CACHE_VERSION,
+    maxAge: Infinity,
+    // A query whose last refetch failed still holds data that must open offline.
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) =>
+        Boolean(meta?.isPersisted) && state.data !== undefined,
+    },
+    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  };
+}
+
+export function SessionProvider({ accountId, children }) {
+  const adapters = useAdapters();
+  const [session] = useState(() => createSession(adapters, accountId));
+  const [persistOptions] = useState(() => buildReadCacheOptions(session.storage));
+
+  return (
+    <SessionContext value={session}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        {children}
+      </PersistQueryClientProvider>
+    </SessionContext>
+  );
+}

@@ -1,0 +1,41 @@
+import { addDays, getSeoulDate } from '@naranhi/domain';
+import { test } from '@playwright/test';
+import { createCard, createUser } from '../support/api.js';
+import { getButton, getInput, openApp, tapButton } from '../support/app.js';
+import { captureQueryStates, captureScreen } from '../support/capture.js';
+
+test('home without cards', async ({ page }) => {
+  await openApp(page, await createUser());
+  await getButton(page, 'Add a family card').waitFor();
+  await captureScreen(page, 'cards/home-empty');
+  await captureQueryStates(page, 'cards/home');
+});
+
+test('card editor', async ({ page }) => {
+  await openApp(page, await createUser());
+  await tapButton(page, 'Add a family card');
+  await captureScreen(page, 'cards/editor');
+
+  await tapButton(page, 'Save');
+  await captureScreen(page, 'cards/editor-invalid');
+
+  await tapButton(page, /Home address/);
+  await getInput(page, 'Address or neighborhood').fill('효자동');
+  await getButton(page, /춘천시/).waitFor();
+  await captureScreen(page, 'cards/address-search');
+
+  await tapButton(page, /춘천시/);
+  await captureScreen(page, 'cards/address-street');
+});
+
+test('home and card detail', async ({ page }) => {
+  const user = await createUser();
+  await createCard(user, { grade: '3', gradeExpiry: addDays(getSeoulDate(Date.now()), 60) });
+  await openApp(page, user);
+  await getButton(page, 'Renew').waitFor();
+  await captureScreen(page, 'cards/home');
+
+  await tapButton(page, "Open 김순자's card");
+  await captureScreen(page, 'cards/detail');
+  await captureQueryStates(page, 'cards/detail');
+});

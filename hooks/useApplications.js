@@ -1,0 +1,3 @@
+export function useApplications() {
+  return { data: [] };
+}

@@ -1,0 +1,3 @@
+export function createMockSpeech() {
+  return { speak: jest.fn(async () => {}), stop: jest.fn(async () => {}) };
+}
