@@ -1,1 +1,4 @@
-export {};
+export * from './method.js';
+export * from './passages.js';
+export * from './scoring.js';
+export * from './submission.js';

@@ -1,0 +1,31 @@
+import { SAMPLE_RATE } from './decoder.js';
+
+/** Silero VAD classifies frames of 32 ms. Levels use the same frames. */
+export const FRAME_LENGTH = 512;
+export const FRAME_SECONDS = FRAME_LENGTH / SAMPLE_RATE;
+
+// Keeps the level of digital silence finite, at -100 dB.
+const MIN_POWER = 1e-10;
+
+export function splitIntoFrames(samples) {
+  return Array.from({ length: Math.floor(samples.length / FRAME_LENGTH) }, (_, index) =>
+    samples.subarray(index * FRAME_LENGTH, (index + 1) * FRAME_LENGTH),
+  );
+}
+
+/** Returns the mean power of `samples` in dB relative to full scale. */
+export function measureLevelDb(samples) {
+  let energy = 0;
+  for (let index = 0; index < samples.length; index += 1) energy += samples[index] ** 2;
+  return 10 * Math.log10(Math.max(energy / samples.length, MIN_POWER));
+}
+
+export function getPercentile(values, fraction) {
+  const sortedValues = values.toSorted((first, second) => first - second);
+  return sortedValues[Math.floor(fraction * (values.length - 1))];
+}
+
+export function applyGain(samples, gainDb) {
+  const factor = 10 ** (gainDb / 20);
+  return samples.map((sample) => sample * factor);
+}

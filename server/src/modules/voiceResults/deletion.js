@@ -1,0 +1,5 @@
+import { deleteCardVoiceResults } from './repository.js';
+
+export function handleCardDeletion(dependencies, { transaction, cardId }) {
+  return deleteCardVoiceResults(transaction, cardId);
+}
