@@ -1,1 +1,2 @@
-export {};
+export * from './branchRoute.js';
+export * from './fax.js';

@@ -35,3 +35,13 @@ export async function upsertConfirmation(
     [regionCode, branchName, faxNumber, confirmedAt],
   );
 }
+
+/** Returns the number of queued applications by region code, for the unconfirmed districts. */
+export async function countWaitingApplications(database) {
+  const { rows } = await database.query(
+    `SELECT region_code, count(*) FROM deliveries
+     WHERE due_at IS NOT NULL AND region_code NOT IN (SELECT region_code FROM branch_confirmations)
+     GROUP BY region_code`,
+  );
+  return new Map(rows.map(({ regionCode, count }) => [regionCode, count]));
+}

@@ -1,0 +1,51 @@
+import { isDeliveryInProgress } from '@naranhi/domain';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { getDelivery } from '@/services/deliveryService';
+import { PERSISTED_QUERY_OPTIONS, queryClient } from '@/services/queryClient';
+
+const POLL_INTERVAL_MS = 2000;
+
+const getQueryKey = (applicationId) => ['deliveries', applicationId];
+
+function invalidateDependentQueries() {
+  for (const resource of ['applications', 'followUps', 'notifications']) {
+    queryClient.invalidateQueries({ queryKey: [resource] });
+  }
+}
+
+/** Polls until the fax is sent or has failed. */
+export function useDelivery(applicationId) {
+  const query = useQuery({
+    queryKey: getQueryKey(applicationId),
+    queryFn: () => getDelivery(applicationId),
+    refetchInterval: ({ state }) =>
+      state.data && isDeliveryInProgress(state.data) ? POLL_INTERVAL_MS : false,
+    ...PERSISTED_QUERY_OPTIONS,
+  });
+  const status = query.data?.status;
+
+  useEffect(() => {
+    if (status) invalidateDependentQueries();
+  }, [status]);
+
+  return query;
+}
+
+/** A mutation whose `mutationFn` resolves to the changed delivery. */
+export function useDeliveryMutation(mutationFn) {
+  return useMutation({
+    mutationFn,
+    async onSuccess(delivery) {
+      const queryKey = getQueryKey(delivery.applicationId);
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, delivery);
+      invalidateDependentQueries();
+    },
+    // After a timeout or a conflict, the status on the server can differ from the one shown.
+    onError() {
+      queryClient.invalidateQueries({ queryKey: ['deliveries'] });
+      invalidateDependentQueries();
+    },
+  });
+}

@@ -1,0 +1,109 @@
+import { PAGE_SIZE } from '../../database/pagination.js';
+
+const SELECT_DELIVERIES = `
+  SELECT application.id AS application_id, application.owner_id, application.card_id,
+    application.parent_id, application.type, application.change_type, application.status,
+    application.decision, application.updated_at, application.finished_at,
+    application.erased_at IS NOT NULL AS is_erased,
+    card.name AS card_name, card.deleted_at IS NOT NULL AS is_card_deleted,
+    delivery.packet_id, delivery.page_count, delivery.region_code,
+    delivery.branch_name AS insurer_branch, delivery.fax_number, delivery.queued_at,
+    coalesce(delivery.failed_attempt_count, 0) AS failed_attempt_count, delivery.failure_reason,
+    delivery.due_at,
+    application.status = 'queued' AND confirmation.region_code IS NULL AS is_awaiting_confirmation
+  FROM applications application
+  JOIN family_cards card ON card.id = application.card_id
+  LEFT JOIN deliveries delivery ON delivery.application_id = application.id
+  LEFT JOIN branch_confirmations confirmation ON confirmation.region_code = delivery.region_code`;
+
+/** Returns the application's delivery state. A draft has null in each column of `deliveries`. */
+export function findDelivery(database, applicationId) {
+  return database.queryRow(`${SELECT_DELIVERIES} WHERE application.id = $1`, [applicationId]);
+}
+
+/**
+ * Every transition holds this lock. The read is a second statement so that the joined tables show
+ * what the previous lock holder committed.
+ */
+export async function lockDelivery(transaction, applicationId) {
+  await transaction.query('SELECT FROM applications WHERE id = $1 FOR UPDATE', [applicationId]);
+  return findDelivery(transaction, applicationId);
+}
+
+export async function saveDelivery(transaction, delivery) {
+  await transaction.query(
+    `WITH application AS (
+       UPDATE applications SET status = $11, finished_at = $12, updated_at = $13 WHERE id = $1)
+     INSERT INTO deliveries (application_id, packet_id, page_count, region_code, branch_name,
+       fax_number, queued_at, failed_attempt_count, failure_reason, due_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+     ON CONFLICT (application_id) DO UPDATE SET branch_name = $5, fax_number = $6, queued_at = $7,
+       failed_attempt_count = $8, failure_reason = $9, due_at = $10`,
+    [
+      delivery.applicationId,
+      delivery.packetId,
+      delivery.pageCount,
+      delivery.regionCode,
+      delivery.insurerBranch,
+      delivery.faxNumber,
+      delivery.queuedAt,
+      delivery.failedAttemptCount,
+      delivery.failureReason,
+      delivery.dueAt,
+      delivery.status,
+      delivery.finishedAt,
+      delivery.updatedAt,
+    ],
+  );
+}
+
+/** Deletes the packet too, so that a delayed repeat of the send request cannot queue it again. */
+export async function resetToDraft(transaction, { applicationId, updatedAt }) {
+  await transaction.query(
+    `WITH delivery AS (DELETE FROM deliveries WHERE application_id = $1),
+       packet AS (DELETE FROM packets WHERE application_id = $1)
+     UPDATE applications SET status = 'draft', finished_at = NULL, erased_at = NULL, updated_at = $2
+     WHERE id = $1`,
+    [applicationId, updatedAt],
+  );
+}
+
+/** Returns null unless `packetId` was rendered from the application's current content. */
+export function findCurrentPacket(database, { applicationId, packetId }) {
+  return database.queryRow(
+    `SELECT packet.id AS packet_id, packet.region_code, packet.page_count
+     FROM packets packet
+     JOIN applications application ON application.id = packet.application_id
+     WHERE packet.application_id = $1 AND packet.id = $2
+       AND packet.content_revision = application.content_revision`,
+    [applicationId, packetId],
+  );
+}
+
+export async function getEncryptedPdf(database, packetId) {
+  const { encryptedPdf } = await database.queryRow(
+    'SELECT encrypted_pdf FROM packets WHERE id = $1',
+    [packetId],
+  );
+  return encryptedPdf;
+}
+
+export async function listDueDeliveries(database, { now, regionCode = null }) {
+  const { rows } = await database.query(
+    `SELECT application_id, due_at FROM deliveries
+     WHERE due_at <= $1 AND ($2::text IS NULL OR region_code = $2) ORDER BY due_at`,
+    [now, regionCode],
+  );
+  return rows;
+}
+
+export async function listDeliveries(database, { status = null, after }) {
+  const { rows } = await database.query(
+    `${SELECT_DELIVERIES}
+     WHERE application.status <> 'draft' AND ($1::text IS NULL OR application.status = $1)
+       AND ($2::timestamptz IS NULL OR (application.updated_at, application.id) < ($2, $3))
+     ORDER BY application.updated_at DESC, application.id DESC LIMIT $4`,
+    [status, after.updatedAt, after.applicationId, PAGE_SIZE + 1],
+  );
+  return rows;
+}

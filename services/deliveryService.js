@@ -1,0 +1,31 @@
+import { sendRequest } from './apiClient';
+
+/** @returns {import('./apiClient').ApiResponse<'getDelivery'>} */
+export function getDelivery(applicationId) {
+  return sendRequest({ url: `/applications/${applicationId}/delivery` });
+}
+
+/** @returns {import('./apiClient').ApiResponse<'sendApplication'>} */
+export function sendApplication({ applicationId, packetId }) {
+  const url = `/applications/${applicationId}/send`;
+  return sendRequest({ method: 'POST', url, data: { packetId } });
+}
+
+/** @returns {import('./apiClient').ApiResponse<'retryDelivery'>} */
+export function retryDelivery(applicationId) {
+  return sendRequest({ method: 'POST', url: `/applications/${applicationId}/retry` });
+}
+
+/** @returns {import('./apiClient').ApiResponse<'returnToDraft'>} */
+export function returnToDraft(applicationId) {
+  return sendRequest({ method: 'POST', url: `/applications/${applicationId}/return-to-draft` });
+}
+
+/** @returns {import('./apiClient').ApiResponse<'listFaxes'>} */
+export function listFaxes({ status, cursor }) {
+  return sendRequest({ url: '/faxes', params: { status, cursor } });
+}
+
+export function retryFax(applicationId) {
+  return sendRequest({ method: 'POST', url: `/faxes/${applicationId}/retry` });
+}
