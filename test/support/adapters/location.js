@@ -1,3 +1,3 @@
 export function createMockLocation() {
-  return {};
+  return { getCurrentPoint: jest.fn(async () => ({ lat: 37.5, lng: 127.036 })) };
 }
