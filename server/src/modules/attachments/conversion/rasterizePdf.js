@@ -1,0 +1,22 @@
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { fitToFaxPage } from './faxPage.js';
+
+let libraryPromise;
+
+/** Yields `{ bitmap, hasText }` at fax resolution for each of `pageIndexes`, or for every page. */
+export async function* rasterizePdf(content, pageIndexes) {
+  libraryPromise ??= PDFiumLibrary.init();
+  const document = await (await libraryPromise).loadDocument(content);
+  try {
+    for (const pageIndex of pageIndexes ?? Array(document.getPageCount()).keys()) {
+      const page = document.getPage(pageIndex);
+      const { originalWidth, originalHeight } = page.getOriginalSize();
+      const size = fitToFaxPage({ width: originalWidth, height: originalHeight });
+      const hasText = page.getText() !== '';
+      const { data } = await page.render({ ...size, colorSpace: 'Gray', render: 'bitmap' });
+      yield { bitmap: { pixels: data, ...size }, hasText };
+    }
+  } finally {
+    document.destroy();
+  }
+}

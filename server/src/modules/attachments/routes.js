@@ -1,0 +1,64 @@
+import { getApplicationKey } from '../applications/routes.js';
+import { buildImageResponse, forbidCaching } from './responses.js';
+import * as schemas from './schemas.js';
+import * as service from './service.js';
+import { readUpload } from './upload.js';
+
+const config = { roles: ['family'] };
+
+function getAttachmentKey(request) {
+  return { attachmentId: request.params.id, ownerId: request.user.id };
+}
+
+export default async function registerAttachmentRoutes(app) {
+  const { dependencies } = app;
+  app.addHook('onRequest', forbidCaching);
+
+  app.get(
+    '/applications/:id/attachments',
+    { schema: schemas.listAttachments, config },
+    async (request) => ({
+      items: await service.listAttachments(dependencies, getApplicationKey(request)),
+      nextCursor: null,
+    }),
+  );
+
+  app.put(
+    '/attachments/:id',
+    {
+      schema: schemas.saveAttachment,
+      config: { ...config, multipartBody: schemas.uploadBodySchema },
+    },
+    async (request) => {
+      const upload = await readUpload(request);
+      return service.saveAttachment(dependencies, { ...upload, ...getAttachmentKey(request) });
+    },
+  );
+
+  app.delete(
+    '/attachments/:id',
+    { schema: schemas.deleteAttachment, config },
+    async (request, reply) => {
+      await service.deleteAttachment(dependencies, getAttachmentKey(request));
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/attachments/:id/thumbnail',
+    { schema: schemas.getAttachmentThumbnail, config },
+    async (request) => {
+      const jpeg = await service.getThumbnailJpeg(dependencies, getAttachmentKey(request));
+      return buildImageResponse('image/jpeg', jpeg);
+    },
+  );
+
+  app.get(
+    '/attachments/:id/pages/:pageNumber',
+    { schema: schemas.getAttachmentPage, config },
+    async (request) => {
+      const pageKey = { ...getAttachmentKey(request), pageNumber: request.params.pageNumber };
+      return buildImageResponse('image/png', await service.getPagePng(dependencies, pageKey));
+    },
+  );
+}
