@@ -16,6 +16,7 @@ module.exports = defineConfig([
   },
   expoConfig,
   {
+    languageOptions: { ecmaVersion: 2025 },
     settings: {
       'import/resolver': { typescript: { project: 'jsconfig.json' } },
       'import/ignore': ['node_modules'],

@@ -19,7 +19,10 @@ export { useSession };
 
 function createSession(adapters, accountId) {
   const accountData = createAccountData(adapters, accountId);
-  return { ...accountData, flushOutbox: createOutboxFlusher(accountData.getStore(outboxStore)) };
+  return {
+    ...accountData,
+    flushOutbox: createOutboxFlusher(accountData.getStore(outboxStore), accountData.secureStore),
+  };
 }
 
 function buildReadCacheOptions(storage) {

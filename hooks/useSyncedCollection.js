@@ -30,14 +30,14 @@ export function useSyncedCollection(resource, listItems) {
 
 /**
  * Writes to `/<resource>/<id>` through the outbox. `localFields` stand in for the fields that the
- * server computes, until it responds.
+ * server computes, until it responds. The secure item `secureKey` is merged into `body` when sent.
  */
 export function useSyncedWrites(resource) {
   const enqueueEntry = useAccountStore(outboxStore, (state) => state.enqueueEntry);
   return useMemo(
     () => ({
-      saveItem: (id, body, localFields) =>
-        enqueueEntry({ resource, id, method: 'PUT', body, localFields }),
+      saveItem: (id, body, localFields, secureKey) =>
+        enqueueEntry({ resource, id, method: 'PUT', body, localFields, secureKey }),
       deleteItem: (id) => enqueueEntry({ resource, id, method: 'DELETE' }),
     }),
     [enqueueEntry, resource],

@@ -3,7 +3,7 @@ const isSameRevision = (first, second) =>
 
 /**
  * The writes that the server has not acknowledged, oldest first. An entry is
- * `{ resource, id, method, body, localFields, revision, rejection }`, and a record has at most one.
+ * `{ resource, id, method, body, localFields, secureKey, revision, rejection }`, one per record.
  */
 export const outboxStore = {
   name: 'outbox',

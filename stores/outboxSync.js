@@ -14,9 +14,26 @@ function isRejection(error) {
   return error instanceof ApiError && !error.isTransient && ![401, 403].includes(error.status);
 }
 
-async function sendEntry({ resource, id, method, body }) {
+function mergeDeep(target, source) {
+  if (source === null || typeof source !== 'object') return source;
+  const entries = Object.entries(source).map(([key, value]) => [
+    key,
+    mergeDeep(target?.[key], value),
+  ]);
+  return { ...target, ...Object.fromEntries(entries) };
+}
+
+/** Adds the fields that must stay out of the outbox file: the JSON of the secure item `secureKey`. */
+async function buildRequestBody({ body, secureKey }, secureStore) {
+  const secureJson = secureKey && (await secureStore.getItem(secureKey));
+  return secureJson ? mergeDeep(body, JSON.parse(secureJson)) : body;
+}
+
+async function sendEntry(entry, secureStore) {
+  const { resource, id, method } = entry;
+  const data = await buildRequestBody(entry, secureStore);
   try {
-    return await sendRequest({ method, url: `/${resource}/${id}`, data: body });
+    return await sendRequest({ method, url: `/${resource}/${id}`, data });
   } catch (error) {
     if (method === 'DELETE' && error.status === 404) return null;
     throw error;
@@ -29,10 +46,10 @@ function findNextEntry(entries) {
   return entries.find((entry) => !entry.rejection && !unsentIds.has(entry.body?.cardId));
 }
 
-async function syncEntry(store, entry) {
+async function syncEntry(store, entry, secureStore) {
   const queryKey = [entry.resource];
   try {
-    const savedItem = await sendEntry(entry);
+    const savedItem = await sendEntry(entry, secureStore);
     await queryClient.cancelQueries({ queryKey, exact: true });
     queryClient.setQueryData(queryKey, (items) => items && applyWrite(items, entry, savedItem));
     store.getState().acknowledgeEntry(entry);
@@ -48,13 +65,13 @@ async function syncEntry(store, entry) {
  * Returns `flushOutbox()`, which sends the entries of `store` in order, one at a time. It rejects
  * with the ApiError of the first transient failure, and the unsent entries stay.
  */
-export function createOutboxFlusher(store) {
+export function createOutboxFlusher(store, secureStore) {
   let activeFlush = null;
 
   async function sendEntries() {
     let entry = findNextEntry(store.getState().entries);
     while (entry) {
-      await syncEntry(store, entry);
+      await syncEntry(store, entry, secureStore);
       entry = findNextEntry(store.getState().entries);
     }
   }
