@@ -1,1 +1,3 @@
-export {};
+export * from './articles.js';
+export * from './articleBody.js';
+export * from './events.js';
