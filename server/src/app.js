@@ -11,6 +11,9 @@ import openApi from './plugins/openApi.js';
 import rateLimits from './plugins/rateLimits.js';
 import validation from './plugins/validation.js';
 
+// Long enough for the largest upload on a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 600_000;
+
 /**
  * Builds the app without listening. Services and jobs receive `app.dependencies`.
  * Each `modules/<resource>/routes.js` is registered automatically.
@@ -19,6 +22,8 @@ export function buildApp({ config, logger = createLogger(config), ...adapters })
   const app = Fastify({
     loggerInstance: logger,
     logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustProxy,
+    requestTimeout: REQUEST_TIMEOUT_MS,
   });
   const cipher = createCipher(config.encryptionKey);
   app.decorate('dependencies', { config, logger, cipher, ...adapters });

@@ -13,8 +13,7 @@ export async function serveApp(app) {
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err: error }) => {
     if (error) logger.fatal({ err: error }, 'Shutting down after an unhandled error');
-    await worker.stop();
-    await app.close();
+    await Promise.all([app.close(), worker.stop()]);
     await Promise.all([faxSender, pushSender, voiceScorer].map((adapter) => adapter.close?.()));
     await database.close();
   });

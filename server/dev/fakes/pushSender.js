@@ -1,3 +1,9 @@
-export function createFakePushSender() {
-  return {};
+/** Logs each push instead of sending it. */
+export function createFakePushSender(logger) {
+  return {
+    async send({ platform }, { title }) {
+      logger.info({ platform, title }, 'Push');
+      return 'sent';
+    },
+  };
 }
