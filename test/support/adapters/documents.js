@@ -1,3 +1,8 @@
 export function createMockDocuments() {
-  return {};
+  return {
+    printPdf: jest.fn(async () => {}),
+    sharePdf: jest.fn(async () => {}),
+    printHtml: jest.fn(async () => {}),
+    shareHtmlAsPdf: jest.fn(async () => {}),
+  };
 }
