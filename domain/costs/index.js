@@ -1,1 +1,3 @@
-export {};
+export * from './careServices.js';
+export * from './cost.js';
+export * from './feeTable.js';

@@ -1,0 +1,5 @@
+import { deleteCardTestResults } from './repository.js';
+
+export function handleCardDeletion(_dependencies, { transaction, cardId }) {
+  return deleteCardTestResults(transaction, cardId);
+}
