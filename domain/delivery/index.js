@@ -1,2 +1,3 @@
 export * from './branchRoute.js';
 export * from './fax.js';
+export * from './followUp.js';

@@ -4,6 +4,7 @@ CREATE TABLE deliveries (
   -- Not a foreign key, because the delivery outlives the erased packet.
   packet_id uuid NOT NULL,
   page_count integer NOT NULL,
+  has_doctor_note boolean NOT NULL,
   region_code text NOT NULL,
   branch_name text NOT NULL,
   fax_number text NOT NULL,

@@ -72,6 +72,7 @@ export function createFakeFaxSender({
 
     setOutcome: (faxNumber, outcome) => outcomesByFaxNumber.set(faxNumber, outcome),
     listJobs: () => [...jobsByFaxId.values()],
+    clearJobs: () => jobsByFaxId.clear(),
     finishJobs: () => Promise.all([...jobsByFaxId.values()].map(finishJob)),
     emitEvent: (event) => listener(event),
   };

@@ -3,10 +3,10 @@ import { PAGE_SIZE } from '../../database/pagination.js';
 const SELECT_DELIVERIES = `
   SELECT application.id AS application_id, application.owner_id, application.card_id,
     application.parent_id, application.type, application.change_type, application.status,
-    application.decision, application.updated_at, application.finished_at,
+    application.updated_at, application.finished_at,
     application.erased_at IS NOT NULL AS is_erased,
     card.name AS card_name, card.deleted_at IS NOT NULL AS is_card_deleted,
-    delivery.packet_id, delivery.page_count, delivery.region_code,
+    delivery.packet_id, delivery.page_count, delivery.has_doctor_note, delivery.region_code,
     delivery.branch_name AS insurer_branch, delivery.fax_number, delivery.queued_at,
     coalesce(delivery.failed_attempt_count, 0) AS failed_attempt_count, delivery.failure_reason,
     delivery.due_at,
@@ -33,10 +33,10 @@ export async function lockDelivery(transaction, applicationId) {
 export async function saveDelivery(transaction, delivery) {
   await transaction.query(
     `WITH application AS (
-       UPDATE applications SET status = $11, finished_at = $12, updated_at = $13 WHERE id = $1)
+       UPDATE applications SET status = $12, finished_at = $13, updated_at = $14 WHERE id = $1)
      INSERT INTO deliveries (application_id, packet_id, page_count, region_code, branch_name,
-       fax_number, queued_at, failed_attempt_count, failure_reason, due_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       fax_number, queued_at, failed_attempt_count, failure_reason, due_at, has_doctor_note)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
      ON CONFLICT (application_id) DO UPDATE SET branch_name = $5, fax_number = $6, queued_at = $7,
        failed_attempt_count = $8, failure_reason = $9, due_at = $10`,
     [
@@ -50,6 +50,7 @@ export async function saveDelivery(transaction, delivery) {
       delivery.failedAttemptCount,
       delivery.failureReason,
       delivery.dueAt,
+      delivery.hasDoctorNote,
       delivery.status,
       delivery.finishedAt,
       delivery.updatedAt,
@@ -71,7 +72,9 @@ export async function resetToDraft(transaction, { applicationId, updatedAt }) {
 /** Returns null unless `packetId` was rendered from the application's current content. */
 export function findCurrentPacket(database, { applicationId, packetId }) {
   return database.queryRow(
-    `SELECT packet.id AS packet_id, packet.region_code, packet.page_count
+    `SELECT packet.id AS packet_id, packet.region_code, packet.page_count,
+       EXISTS (SELECT FROM attachments WHERE application_id = $1 AND kind = 'doctorNote')
+         AS has_doctor_note
      FROM packets packet
      JOIN applications application ON application.id = packet.application_id
      WHERE packet.application_id = $1 AND packet.id = $2

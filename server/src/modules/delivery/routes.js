@@ -1,3 +1,4 @@
+import { getApplicationKey } from '../applications/routes.js';
 import { listFaxes, retryFax } from './operatorService.js';
 import * as schemas from './schemas.js';
 import { getDelivery, retryDelivery, returnToDraft, sendApplication } from './service.js';
@@ -5,30 +6,26 @@ import { getDelivery, retryDelivery, returnToDraft, sendApplication } from './se
 const buildFamilyOptions = (schema) => ({ schema, config: { roles: ['family'] } });
 const buildOperatorOptions = (schema) => ({ schema, config: { roles: ['operator'] } });
 
-function getKey(request) {
-  return { applicationId: request.params.id, ownerId: request.user.id };
-}
-
 export default async function registerDeliveryRoutes(app) {
   const { dependencies } = app;
 
   app.get('/applications/:id/delivery', buildFamilyOptions(schemas.getDelivery), async (request) =>
-    getDelivery(dependencies, getKey(request)),
+    getDelivery(dependencies, getApplicationKey(request)),
   );
 
   app.post('/applications/:id/send', buildFamilyOptions(schemas.sendApplication), async (request) => {
-    await sendApplication(dependencies, getKey(request), request.body.packetId);
-    return getDelivery(dependencies, getKey(request));
+    await sendApplication(dependencies, getApplicationKey(request), request.body.packetId);
+    return getDelivery(dependencies, getApplicationKey(request));
   });
 
   app.post('/applications/:id/retry', buildFamilyOptions(schemas.retryDelivery), async (request) => {
-    await retryDelivery(dependencies, getKey(request));
-    return getDelivery(dependencies, getKey(request));
+    await retryDelivery(dependencies, getApplicationKey(request));
+    return getDelivery(dependencies, getApplicationKey(request));
   });
 
   app.post('/applications/:id/return-to-draft', buildFamilyOptions(schemas.returnToDraft), async (request) => {
-    await returnToDraft(dependencies, getKey(request));
-    return getDelivery(dependencies, getKey(request));
+    await returnToDraft(dependencies, getApplicationKey(request));
+    return getDelivery(dependencies, getApplicationKey(request));
   });
 
   app.get('/faxes', buildOperatorOptions(schemas.listFaxes), async (request) =>

@@ -1,4 +1,5 @@
 import {
+  APPLICATION_STATUSES,
   APPLICATION_TYPES,
   CHANGE_TYPES,
   DELIVERY_FAILURE_REASONS,
@@ -32,7 +33,7 @@ const statusProperties = {
   parentId: allowNull(uuidSchema),
   type: defineEnum(APPLICATION_TYPES),
   changeType: allowNull(defineEnum(CHANGE_TYPES)),
-  status: defineEnum(['draft', ...DELIVERY_STATUSES]),
+  status: defineEnum(APPLICATION_STATUSES),
   regionCode: allowNull(regionCodeSchema),
   insurerBranch: allowNull(branchNameSchema),
   faxNumber: allowNull(faxNumberSchema),

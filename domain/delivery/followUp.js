@@ -1,0 +1,91 @@
+import { GRADES } from '../constants.js';
+import { addDays, getDateError, parseDate } from '../dates.js';
+import { collectFieldErrors, getSelectionError } from '../fieldErrors.js';
+
+export const INSURER_DECISIONS = ['granted', 'refused'];
+export const GRANTABLE_GRADES = GRADES.filter((grade) => grade !== 'none');
+
+// 노인장기요양보험법 article 16: a decision within 30 days, extendable by 30. Article 55: an appeal
+// within 90 days of learning the result.
+export const DECISION_PERIOD_DAYS = 30;
+const DECISION_EXTENSION_DAYS = 30;
+const APPEAL_PERIOD_DAYS = 90;
+
+// Catches a mistyped year, which would otherwise lose the reminder.
+const MAX_DAYS_UNTIL_VISIT = 180;
+
+export function getDecisionDates(sentDate) {
+  const expectedDate = addDays(sentDate, DECISION_PERIOD_DAYS);
+  return { expectedDate, extendedDate: addDays(expectedDate, DECISION_EXTENSION_DAYS) };
+}
+
+export function getAppealDeadline(decisionDate) {
+  return addDays(decisionDate, APPEAL_PERIOD_DAYS);
+}
+
+function getFollowUpDateError(text, { sentDate, latestDate, lateErrorCode }) {
+  const formatError = getDateError(text);
+  if (formatError) return formatError;
+
+  const date = parseDate(text);
+  if (date < sentDate) return 'date_before_application';
+  return date > latestDate ? lateErrorCode : null;
+}
+
+export function validateVisit({ visitDate }, { sentDate }) {
+  return collectFieldErrors({
+    visitDate: getFollowUpDateError(visitDate, {
+      sentDate,
+      latestDate: addDays(sentDate, MAX_DAYS_UNTIL_VISIT),
+      lateErrorCode: 'visit_date_too_late',
+    }),
+  });
+}
+
+function getGradeExpiryError(text, sentDate) {
+  if (!text?.trim()) return null;
+  return getDateError(text) ?? (parseDate(text) < sentDate ? 'date_before_application' : null);
+}
+
+/** `decisionDate` is the day on which the family learned the result. */
+export function validateDecision(values, { sentDate, today }) {
+  const isGranted = values.decision === 'granted';
+  return collectFieldErrors({
+    decision: getSelectionError(values.decision, INSURER_DECISIONS),
+    grade: isGranted && getSelectionError(values.grade, GRANTABLE_GRADES),
+    gradeExpiry: isGranted && getGradeExpiryError(values.gradeExpiry, sentDate),
+    decisionDate: getFollowUpDateError(values.decisionDate, {
+      sentDate,
+      latestDate: today,
+      lateErrorCode: 'date_in_future',
+    }),
+  });
+}
+
+function hasDoctorNote({ hasAttachedDoctorNote, isDoctorNoteFiledElsewhere, doctorNotes = [] }) {
+  const isFaxed = doctorNotes.some(({ status }) => status === 'sent');
+  return hasAttachedDoctorNote || isDoctorNoteFiledElsewhere || isFaxed;
+}
+
+/**
+ * Returns the timeline as `{ name, state }`, where `state` is `done`, `current` or `upcoming`.
+ * `followUp` is empty until the application is sent. A benefit change has no doctor's note.
+ */
+export function listTimelineSteps({ delivery, followUp = {}, today }) {
+  const { isReceiptConfirmed, visitDate, decision } = followUp;
+  const isDoneByName = {
+    fax: delivery.status === 'sent',
+    // The insurer schedules a visit only for a registered application.
+    receipt: isReceiptConfirmed || Boolean(visitDate),
+    visit: Boolean(visitDate) && visitDate < today,
+    ...(delivery.changeType !== 'benefit' && { doctorNote: hasDoctorNote(followUp) }),
+    decision: false,
+  };
+  const names = Object.keys(isDoneByName);
+  const currentName = names.find((name) => !isDoneByName[name]);
+
+  return names.map((name) => {
+    if (decision || isDoneByName[name]) return { name, state: 'done' };
+    return { name, state: name === currentName ? 'current' : 'upcoming' };
+  });
+}

@@ -1,0 +1,95 @@
+import { beforeEach } from 'node:test';
+import { MAX_FAX_ATTEMPT_COUNT } from '@naranhi/domain';
+import confirmAllBranches from '../../dev/seeds/13-branchConfirmations.js';
+import { tasks } from '../../src/modules/delivery/jobs.js';
+import { createReviewedApplication, toRequestSender } from './packets.js';
+import { startTestServer } from './testServer.js';
+
+export { confirmAllBranches };
+
+/** The bundled number for the district of `buildCardFields`. */
+export const BRANCH_FAX_NUMBER = '0632791720';
+
+/** Starts a server on which each test begins at the same time, with no users and no jobs. */
+export async function startDeliveryServer({ hasConfirmedBranches = true } = {}) {
+  const server = await startTestServer();
+  const startTime = server.clock.now();
+  if (hasConfirmedBranches) await confirmAllBranches(server);
+
+  beforeEach(async () => {
+    server.clock.advanceTime(startTime - server.clock.now());
+    server.faxSender.setOutcome(BRANCH_FAX_NUMBER, 'delivered');
+    await server.database.query('DELETE FROM users');
+    await server.database.query('DELETE FROM operator_actions');
+    await server.database.query('DELETE FROM anonymized_applications');
+    if (!hasConfirmedBranches) await server.database.query('DELETE FROM branch_confirmations');
+    await deleteJobs(server);
+    server.faxSender.clearJobs();
+  });
+  return server;
+}
+
+/** Has the effect of a killed worker, whose jobs stay locked and do not run. */
+export async function deleteJobs({ database }) {
+  await database.query(
+    'SELECT FROM graphile_worker.complete_jobs(ARRAY(SELECT id FROM graphile_worker.jobs))',
+  );
+}
+
+export function getDelivery(client, applicationId) {
+  return toRequestSender(client)('GET', `/applications/${applicationId}/delivery`);
+}
+
+/** Creates, reviews and sends an application. Returns its delivery, which is `queued`. */
+export async function sendApplication(client, overrides) {
+  const { application, packet } = await createReviewedApplication(client, overrides);
+  const url = `/applications/${application.id}/send`;
+  return toRequestSender(client)('POST', url, { packetId: packet.id });
+}
+
+/** Advances the clock, then runs the per-minute recovery and every job. */
+export async function runJobsAfter(server, durationMs) {
+  server.clock.advanceTime(durationMs);
+  await tasks.recoverDeliveries(server.dependencies);
+  await server.runJobs({ includesDelayed: true });
+}
+
+export async function failAttempts(server, attemptCount) {
+  server.faxSender.setOutcome(BRANCH_FAX_NUMBER, 'failed');
+  for (let index = 0; index < attemptCount; index += 1) {
+    await runJobsAfter(server, server.config.faxRetryDelayMs);
+    await server.faxSender.finishJobs();
+  }
+  server.faxSender.setOutcome(BRANCH_FAX_NUMBER, 'delivered');
+}
+
+export async function deliverQueuedFaxes(server) {
+  await server.runJobs();
+  await server.faxSender.finishJobs();
+}
+
+/** Returns a new family's `client` and its application with `status`. */
+export async function createApplicationWithStatus(server, status, overrides) {
+  const client = await server.createClient();
+  const { applicationId, cardId } = await sendApplication(client, overrides);
+  if (status === 'sending') await server.runJobs();
+  if (status === 'sent') await deliverQueuedFaxes(server);
+  if (status === 'failed') await failAttempts(server, MAX_FAX_ATTEMPT_COUNT);
+
+  return {
+    client,
+    applicationId,
+    cardId,
+    url: `/applications/${applicationId}`,
+    readDelivery: () => getDelivery(client, applicationId),
+  };
+}
+
+/** Returns the types in the inbox of `client`, oldest first. It works after the token expires. */
+export async function listNotificationTypes({ database }, client) {
+  const { rows } = await database.query(
+    'SELECT type FROM notifications WHERE user_id = $1 ORDER BY created_at',
+    [client.account.id],
+  );
+  return rows.map(({ type }) => type);
+}
