@@ -9,9 +9,8 @@ const POLL_INTERVAL_MS = 2000;
 const getQueryKey = (applicationId) => ['deliveries', applicationId];
 
 function invalidateDependentQueries() {
-  for (const resource of ['applications', 'followUps', 'notifications']) {
-    queryClient.invalidateQueries({ queryKey: [resource] });
-  }
+  const resources = ['applications', 'followUps', 'notifications'];
+  return Promise.all(resources.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })));
 }
 
 /** Polls until the fax is sent or has failed. */
@@ -32,15 +31,19 @@ export function useDelivery(applicationId) {
   return query;
 }
 
-/** A mutation whose `mutationFn` resolves to the changed delivery. */
-export function useDeliveryMutation(mutationFn) {
+/**
+ * A mutation whose `mutationFn` resolves to the changed delivery. `onChanged(delivery)` runs even if
+ * the new status has unmounted the calling component.
+ */
+export function useDeliveryMutation(mutationFn, onChanged) {
   return useMutation({
     mutationFn,
     async onSuccess(delivery) {
       const queryKey = getQueryKey(delivery.applicationId);
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, delivery);
-      invalidateDependentQueries();
+      await invalidateDependentQueries();
+      onChanged?.(delivery);
     },
     // After a timeout or a conflict, the status on the server can differ from the one shown.
     onError() {

@@ -62,9 +62,10 @@ export function validateDecision(values, { sentDate, today }) {
   });
 }
 
-function hasDoctorNote({ hasAttachedDoctorNote, isDoctorNoteFiledElsewhere, doctorNotes = [] }) {
+function isDoctorNoteFiled(delivery, { isDoctorNoteFiledElsewhere, doctorNotes = [] }) {
+  const isInSentPacket = delivery.status === 'sent' && delivery.hasDoctorNote;
   const isFaxed = doctorNotes.some(({ status }) => status === 'sent');
-  return hasAttachedDoctorNote || isDoctorNoteFiledElsewhere || isFaxed;
+  return isInSentPacket || isDoctorNoteFiledElsewhere || isFaxed;
 }
 
 /**
@@ -78,7 +79,7 @@ export function listTimelineSteps({ delivery, followUp = {}, today }) {
     // The insurer schedules a visit only for a registered application.
     receipt: isReceiptConfirmed || Boolean(visitDate),
     visit: Boolean(visitDate) && visitDate < today,
-    ...(delivery.changeType !== 'benefit' && { doctorNote: hasDoctorNote(followUp) }),
+    ...(delivery.changeType !== 'benefit' && { doctorNote: isDoctorNoteFiled(delivery, followUp) }),
     decision: false,
   };
   const names = Object.keys(isDoneByName);

@@ -1,0 +1,88 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorNotice, Heading, Screen } from '@/components';
+import { createPacket } from '@/services/packetService';
+import { AttachmentSection } from '../../applications/attachments/AttachmentSection';
+import { useAttachments } from '../../applications/attachments/useAttachments';
+import { useFlushUploads } from '../../applications/attachments/useFlushUploads';
+import { PacketActions } from '../../applications/packet/PacketActions';
+import { BranchCard } from '../BranchCard';
+import { useSendApplication } from '../useSendApplication';
+
+const STEP_COUNT = 2;
+
+function NoteReview({ applicationId, packet, onBack, onSent }) {
+  const { t } = useTranslation();
+  const send = useSendApplication();
+
+  return (
+    <Screen
+      title={t('followUp.doctorNote.title')}
+      progress={{ current: 2, total: STEP_COUNT }}
+      onBack={onBack}
+      footer={
+        <>
+          <ErrorNotice error={send.error} />
+          <Button
+            icon="send"
+            label={t('followUp.doctorNote.send')}
+            isLoading={send.isPending}
+            onPress={() => send.mutate({ applicationId, packetId: packet.id }, { onSuccess: onSent })}
+          />
+        </>
+      }
+    >
+      <Heading variant="question" title={t('followUp.doctorNote.reviewQuestion')} description={t('followUp.doctorNote.reviewDescription')} />
+      <BranchCard regionCode={packet.regionCode} />
+      <PacketActions applicationId={applicationId} pageCount={packet.pageCount} />
+    </Screen>
+  );
+}
+
+/** `route.params.applicationId` is the id of the note, not of the application that it follows. */
+export function DoctorNoteScreen({ navigation, route }) {
+  const { applicationId } = route.params;
+  const { t } = useTranslation();
+  const flushUploads = useFlushUploads();
+  const { attachmentKinds } = useAttachments(applicationId);
+  const review = useMutation({
+    async mutationFn() {
+      await flushUploads();
+      return createPacket(applicationId);
+    },
+  });
+  const missingNoteErrorCode = review.error?.fieldErrors?.['attachments.doctorNote'];
+
+  if (review.data) {
+    return (
+      <NoteReview
+        applicationId={applicationId}
+        packet={review.data}
+        onBack={review.reset}
+        onSent={() => navigation.replace('ApplicationStatus', { applicationId })}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={t('followUp.doctorNote.title')}
+      progress={{ current: 1, total: STEP_COUNT }}
+      footer={
+        <>
+          {!missingNoteErrorCode && <ErrorNotice error={review.error} />}
+          <Button label={t('common.next')} isLoading={review.isPending} onPress={review.mutate} />
+        </>
+      }
+    >
+      <Heading variant="question" title={t('followUp.doctorNote.attachQuestion')} />
+      <AttachmentSection
+        isRequired
+        applicationId={applicationId}
+        kind="doctorNote"
+        title={t('followUp.doctorNote.title')}
+        description={t('followUp.doctorNote.attachDescription')}
+        errorCode={attachmentKinds.includes('doctorNote') ? null : missingNoteErrorCode}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { formatPhone } from '@naranhi/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, DetailRow, ErrorNotice, Notice, Sheet, Text } from '@/components';
+import { INSURER_PHONE } from '@/constants/phoneNumbers';
+import { usePhoneCall } from '@/hooks/usePhoneCall';
+import { formatDateTime } from '@/locales/format';
+import { useUpdateFollowUp } from './useFollowUp';
+
+export function ReceiptSheet({ delivery, followUp: { isReceiptConfirmed }, onClose }) {
+  const { t } = useTranslation();
+  const callPhone = usePhoneCall();
+  const update = useUpdateFollowUp(delivery.applicationId);
+  const footer = (
+    <>
+      <ErrorNotice error={update.error} />
+      <Button
+        variant={isReceiptConfirmed ? 'text' : 'primary'}
+        label={t(isReceiptConfirmed ? 'followUp.receipt.undo' : 'followUp.receipt.confirm')}
+        isLoading={update.isPending}
+        onPress={() => update.mutate({ isReceiptConfirmed: !isReceiptConfirmed }, { onSuccess: onClose })}
+      />
+    </>
+  );
+
+  return (
+    <Sheet isVisible title={t('followUp.receipt.title')} footer={footer} onClose={onClose}>
+      <Text color="gray">{t('followUp.receipt.message')}</Text>
+      <View className="gap-2 rounded-2xl bg-purple-50 p-4">
+        <DetailRow label={t('delivery.fields.branch')} value={delivery.insurerBranch} />
+        <DetailRow label={t('delivery.fields.faxNumber')} value={formatPhone(delivery.faxNumber)} />
+        <DetailRow label={t('delivery.fields.sentAt')} value={formatDateTime(delivery.finishedAt)} />
+      </View>
+      <Notice message={t('followUp.receipt.notFoundHint')} />
+      <Button
+        variant="secondary"
+        icon="call"
+        label={t('followUp.receipt.call', { phone: INSURER_PHONE })}
+        onPress={() => callPhone(INSURER_PHONE)}
+      />
+    </Sheet>
+  );
+}

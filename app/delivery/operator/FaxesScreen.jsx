@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge, Card, EmptyState, FilterChips, ListRow, ListScreen, Text } from '@/components';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { formatDateTime } from '@/locales/format';
+import { listFaxes } from '@/services/deliveryService';
+import { describeDeliveryState, getDocumentName } from '../deliveryText';
+import { FaxSheet } from './FaxSheet';
+
+const STATUS_FILTERS = [null, 'failed', 'queued', 'sending', 'sent'];
+const POLL_INTERVAL_MS = 10_000;
+
+function FaxListItem({ fax, onPress }) {
+  const { t } = useTranslation();
+  const { icon, tone, label } = describeDeliveryState(fax, t);
+  const description = [getDocumentName(fax, t), t('faxes.attemptCount', { count: fax.attempts })];
+
+  return (
+    <Card spacing="rows">
+      <ListRow icon={icon} tone={tone} title={fax.insurerBranch} description={description.join(' · ')} onPress={onPress}>
+        <View className="flex-row flex-wrap items-center gap-2 pt-1">
+          <Badge tone={tone} label={label} />
+          <Text variant="caption" color="gray">
+            {formatDateTime(fax.updatedAt)}
+          </Text>
+        </View>
+      </ListRow>
+    </Card>
+  );
+}
+
+export function FaxesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState(null);
+  const [selectedFax, setSelectedFax] = useState(null);
+  const faxesQuery = usePagedQuery({
+    queryKey: ['faxes', status],
+    fetchPage: (cursor) => listFaxes({ status, cursor }),
+    refetchInterval: POLL_INTERVAL_MS,
+  });
+  const filterOptions = STATUS_FILTERS.map((value) => ({
+    value,
+    label: value ? t(`faxes.filters.${value}`) : t('common.all'),
+  }));
+  const emptyAction = status
+    ? { label: t('faxes.showAll'), onPress: () => setStatus(null) }
+    : { label: t('faxes.openBranches'), onPress: () => navigation.navigate('BranchNumbers') };
+
+  return (
+    <>
+      <ListScreen
+        title={t('tabs.FaxesTab')}
+        query={faxesQuery}
+        getItemKey={(fax) => fax.applicationId}
+        header={<FilterChips label={t('faxes.filterLabel')} options={filterOptions} value={status} onChange={setStatus} />}
+        renderItem={(fax) => <FaxListItem fax={fax} onPress={() => setSelectedFax(fax)} />}
+        emptyState={
+          <EmptyState
+            title={t(status ? 'faxes.emptyFilterTitle' : 'faxes.emptyTitle')}
+            description={t('faxes.emptyDescription')}
+            action={{ variant: 'secondary', ...emptyAction }}
+          />
+        }
+      />
+      {selectedFax && <FaxSheet fax={selectedFax} onClose={() => setSelectedFax(null)} />}
+    </>
+  );
+}

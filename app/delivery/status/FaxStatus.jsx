@@ -1,0 +1,51 @@
+import { isDeliveryInProgress } from '@naranhi/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmSheet, Notice } from '@/components';
+import { PacketActions } from '../../applications/packet/PacketActions';
+import { StatusLayout } from './StatusLayout';
+import { Timeline } from './Timeline';
+import { getDraftRoute, useReturnToDraft } from './useReturnToDraft';
+
+/** A fax on its way, a delivered doctor's note, or a fax that has returned to a draft. */
+export function FaxStatus({ deliveryQuery }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cancellation = useReturnToDraft();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const delivery = deliveryQuery.data;
+  const { applicationId, parentId, status, pageCount, isErased, isCardDeleted } = delivery;
+  const isInProgress = isDeliveryInProgress(delivery);
+
+  const resumeButton = (
+    <Button label={t('delivery.resumeDraft')} onPress={() => navigation.replace(...getDraftRoute(delivery))} />
+  );
+  const cancelButton = (
+    <Button variant="secondary" label={t('delivery.cancel.action')} onPress={() => setIsConfirming(true)} />
+  );
+
+  return (
+    <StatusLayout
+      deliveryQuery={deliveryQuery}
+      primaryButton={status === 'draft' && resumeButton}
+      secondaryButton={status === 'queued' && !isCardDeleted && cancelButton}
+    >
+      {isInProgress && <Notice icon="notifications-outline" message={t('delivery.leaveHint')} />}
+      {isInProgress && !parentId && <Timeline delivery={delivery} />}
+      {status !== 'draft' && !isErased && <PacketActions applicationId={applicationId} pageCount={pageCount} />}
+      <ConfirmSheet
+        isDestructive
+        isVisible={isConfirming && status !== 'draft'}
+        title={t('delivery.cancel.title')}
+        message={t('delivery.cancel.message')}
+        confirmLabel={t('delivery.cancel.confirm')}
+        cancelLabel={t('delivery.cancel.keep')}
+        isLoading={cancellation.isPending}
+        error={cancellation.error}
+        onConfirm={() => cancellation.mutate(applicationId)}
+        onClose={() => setIsConfirming(false)}
+      />
+    </StatusLayout>
+  );
+}

@@ -1,0 +1,112 @@
+// Sends applications through two server processes under faults. See docs/delivery.md.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { readDevConfig } from '../dev/config.js';
+import { insertReviewedDraft } from '../dev/fixtures/reviewedDrafts.js';
+import confirmAllBranches from '../dev/seeds/13-branchConfirmations.js';
+import { createCipher } from '../src/cipher.js';
+import { systemClock } from '../src/clock.js';
+import { createLogger } from '../src/logger.js';
+import { createTemporaryDatabase } from '../test/support/temporaryDatabase.js';
+import { startFaxSimulator } from './faxSimulator.js';
+import { buildReport } from './report.js';
+import { createServerCluster } from './serverCluster.js';
+
+const APPLICATION_COUNT = 500;
+const SUBMISSION_INTERVAL_MS = 120;
+const KILL_INTERVAL_MS = 1500;
+const CONNECTION_DROP_INTERVAL_MS = 1000;
+const POLL_INTERVAL_MS = 250;
+const EVENT_TIMEOUT_MS = 3000;
+const RUN_TIMEOUT_MS = 6 * 60_000;
+
+const { database, databaseUrl, removeDatabase } = await createTemporaryDatabase(
+  createLogger({ logLevel: 'error' }),
+);
+const cipher = createCipher(readDevConfig().encryptionKey);
+const dependencies = { database, cipher, clock: systemClock };
+const deadline = Date.now() + RUN_TIMEOUT_MS;
+const cluster = createServerCluster(database);
+const faxSimulator = await startFaxSimulator({
+  lateEventDelayMs: 1.5 * EVENT_TIMEOUT_MS,
+  postEvent: async (event) => (await cluster.postToAnyServer('/dev/fax-events', event)).isRecorded,
+  async isSent(applicationId) {
+    const sql = "SELECT FROM applications WHERE id = $1 AND status = 'sent'";
+    return (await database.query(sql, [applicationId])).rowCount === 1;
+  },
+});
+
+/** Calls `operation` every `intervalMs` until it resolves to a truthy value or the run times out. */
+async function repeatUntilDone(operation, intervalMs) {
+  while (Date.now() < deadline && !(await operation())) await sleep(intervalMs);
+}
+
+/** Taps Send twice, and repeats each request until a server accepts it. */
+async function submitDraft({ applicationId, packetId, token }, index) {
+  await sleep(index * SUBMISSION_INTERVAL_MS);
+  const path = `/applications/${applicationId}/send`;
+  const postSend = () => cluster.postToAnyServer(path, { packetId }, token).catch(() => null);
+  await Promise.all([
+    repeatUntilDone(postSend, POLL_INTERVAL_MS),
+    repeatUntilDone(postSend, POLL_INTERVAL_MS),
+  ]);
+}
+
+async function submitUnderFaults(drafts) {
+  let isSubmitting = true;
+
+  async function submitDrafts() {
+    await Promise.all(drafts.map(submitDraft));
+    isSubmitting = false;
+  }
+
+  async function repeatFault(injectFault, intervalMs) {
+    while (isSubmitting) {
+      await sleep(intervalMs);
+      await injectFault();
+    }
+  }
+
+  await Promise.all([
+    submitDrafts(),
+    repeatFault(cluster.restartServer, KILL_INTERVAL_MS),
+    repeatFault(cluster.dropConnections, CONNECTION_DROP_INTERVAL_MS),
+  ]);
+}
+
+async function areAllFinished() {
+  const sql = "SELECT FROM applications WHERE status NOT IN ('sent', 'failed') LIMIT 1";
+  return (await database.query(sql)).rowCount === 0;
+}
+
+async function runFaults() {
+  await confirmAllBranches(dependencies);
+  const drafts = [];
+  while (drafts.length < APPLICATION_COUNT) drafts.push(await insertReviewedDraft(dependencies));
+
+  const environment = {
+    DATABASE_URL: databaseUrl,
+    FAX_SIMULATOR_URL: faxSimulator.url,
+    FAX_RETRY_DELAY_MS: 300,
+    FAX_EVENT_TIMEOUT_MS: EVENT_TIMEOUT_MS,
+    JOB_POLL_INTERVAL_MS: 100,
+    LOG_LEVEL: 'fatal',
+  };
+  await Promise.all([cluster.startServer(environment), cluster.startServer(environment)]);
+  await submitUnderFaults(drafts);
+  await repeatUntilDone(areAllFinished, POLL_INTERVAL_MS);
+  await faxSimulator.waitForEvents();
+
+  return { ...cluster.counts, ...(await buildReport(database, faxSimulator.listJobs())) };
+}
+
+try {
+  console.log(`Sending ${APPLICATION_COUNT} applications under faults. This takes 1 to 3 minutes.`);
+  const report = await runFaults();
+  const hasPassed = Object.keys(report.violations).length === 0 && report.crashedProcesses === 0;
+  console.log(report, hasPassed ? '\nPassed' : '\nFailed');
+  process.exitCode = hasPassed ? 0 : 1;
+} finally {
+  await cluster.stopServers();
+  await faxSimulator.close();
+  await removeDatabase();
+}
