@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Heading, Screen } from '@/components';
 import { createPacket } from '@/services/packetService';
 import { AttachmentSection } from '../../applications/attachments/AttachmentSection';
-import { useAttachments } from '../../applications/attachments/useAttachments';
 import { useFlushUploads } from '../../applications/attachments/useFlushUploads';
 import { PacketActions } from '../../applications/packet/PacketActions';
 import { BranchCard } from '../BranchCard';
@@ -27,12 +26,18 @@ function NoteReview({ applicationId, packet, onBack, onSent }) {
             icon="send"
             label={t('followUp.doctorNote.send')}
             isLoading={send.isPending}
-            onPress={() => send.mutate({ applicationId, packetId: packet.id }, { onSuccess: onSent })}
+            onPress={() =>
+              send.mutate({ applicationId, packetId: packet.id }, { onSuccess: onSent })
+            }
           />
         </>
       }
     >
-      <Heading variant="question" title={t('followUp.doctorNote.reviewQuestion')} description={t('followUp.doctorNote.reviewDescription')} />
+      <Heading
+        variant="question"
+        title={t('followUp.doctorNote.reviewQuestion')}
+        description={t('followUp.doctorNote.reviewDescription')}
+      />
       <BranchCard regionCode={packet.regionCode} />
       <PacketActions applicationId={applicationId} pageCount={packet.pageCount} />
     </Screen>
@@ -44,7 +49,6 @@ export function DoctorNoteScreen({ navigation, route }) {
   const { applicationId } = route.params;
   const { t } = useTranslation();
   const flushUploads = useFlushUploads();
-  const { attachmentKinds } = useAttachments(applicationId);
   const review = useMutation({
     async mutationFn() {
       await flushUploads();
@@ -81,7 +85,7 @@ export function DoctorNoteScreen({ navigation, route }) {
         kind="doctorNote"
         title={t('followUp.doctorNote.title')}
         description={t('followUp.doctorNote.attachDescription')}
-        errorCode={attachmentKinds.includes('doctorNote') ? null : missingNoteErrorCode}
+        errorCode={missingNoteErrorCode}
       />
     </Screen>
   );

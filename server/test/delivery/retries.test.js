@@ -1,8 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { BRANCH_FAX_NUMBER, createApplicationWithStatus, deliverQueuedFaxes, failAttempts, listNotificationTypes, runJobsAfter, startDeliveryServer } from '../support/delivery.js';
-import { DAY_MS, MINUTE_MS } from '../support/testServer.js';
-import { tasks as erasureTasks } from '../../src/modules/erasure/jobs.js';
+import {
+  BRANCH_FAX_NUMBER,
+  createApplicationWithStatus,
+  deliverQueuedFaxes,
+  failAttempts,
+  listNotificationTypes,
+  runJobsAfter,
+  startDeliveryServer,
+} from '../support/delivery.js';
+import { MINUTE_MS } from '../support/testServer.js';
 
 const server = await startDeliveryServer();
 
@@ -10,8 +17,8 @@ const countDials = () => server.faxSender.listJobs().length;
 
 async function createErasedFailure() {
   const application = await createApplicationWithStatus(server, 'failed');
-  server.clock.advanceTime(31 * DAY_MS);
-  await erasureTasks.eraseExpiredApplications(server.dependencies);
+  await server.database.query('DELETE FROM packets');
+  await server.database.query('UPDATE applications SET erased_at = now()');
   return application;
 }
 

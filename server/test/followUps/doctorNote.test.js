@@ -2,7 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { reviewDraft } from '../../dev/fixtures/packets.js';
 import { createDraft } from '../support/applications.js';
-import { createApplicationWithStatus, deliverQueuedFaxes, failAttempts, listNotificationTypes, startDeliveryServer } from '../support/delivery.js';
+import {
+  createApplicationWithStatus,
+  deliverQueuedFaxes,
+  failAttempts,
+  listNotificationTypes,
+  startDeliveryServer,
+} from '../support/delivery.js';
 import { putAttachment, toRequestSender } from '../support/packets.js';
 import { MINUTE_MS } from '../support/testServer.js';
 
@@ -46,7 +52,10 @@ test('faxes the note and notifies the owner', async () => {
   await deliverQueuedFaxes(server);
 
   assert.equal((await client.get(`${url}/follow-up`)).json().doctorNotes[0].status, 'sent');
-  assert.deepEqual(await listNotificationTypes(server, client), ['applicationSent', 'doctorNoteSent']);
+  assert.deepEqual(await listNotificationTypes(server, client), [
+    'applicationSent',
+    'doctorNoteSent',
+  ]);
 });
 
 test('keeps the application sent when its note fails', async () => {
@@ -55,7 +64,10 @@ test('keeps the application sent when its note fails', async () => {
   await failAttempts(server, 4);
 
   assert.equal((await readDelivery()).status, 'sent');
-  assert.deepEqual(await listNotificationTypes(server, client), ['applicationSent', 'doctorNoteFailed']);
+  assert.deepEqual(await listNotificationTypes(server, client), [
+    'applicationSent',
+    'doctorNoteFailed',
+  ]);
 });
 
 test('reports a note that was attached to the application itself', async () => {
@@ -65,9 +77,9 @@ test('reports a note that was attached to the application itself', async () => {
   await sendWithDoctorNote(client, applicationId);
   await deliverQueuedFaxes(server);
 
-  const response = await client.get(`/applications/${applicationId}/follow-up`);
+  const response = await client.get(`/applications/${applicationId}/delivery`);
 
-  assert.equal(response.json().hasAttachedDoctorNote, true);
+  assert.equal(response.json().hasDoctorNote, true);
 });
 
 test('refuses a note for a benefit change', async () => {

@@ -55,6 +55,7 @@ const deliverySchema = defineObject({
   ...statusProperties,
   cardId: uuidSchema,
   cardName: defineText(MAX_NAME_LENGTH),
+  hasDoctorNote: allowNull(booleanSchema),
   isCardDeleted: booleanSchema,
   isErased: booleanSchema,
   erasureDate: allowNull(dateSchema),

@@ -2,12 +2,10 @@
 export function getFollowUpRow(database, applicationId) {
   return database.queryRow(
     `SELECT application.id AS application_id, application.decision, application.finished_at,
-       delivery.has_doctor_note AS has_attached_doctor_note,
        coalesce(is_receipt_confirmed, false) AS is_receipt_confirmed,
        coalesce(is_doctor_note_filed_elsewhere, false) AS is_doctor_note_filed_elsewhere,
        visit_date, decision_date, grade, grade_expiry, previous_grade, previous_grade_expiry
      FROM applications application
-     JOIN deliveries delivery ON delivery.application_id = application.id
      LEFT JOIN follow_ups follow_up ON follow_up.application_id = application.id
      WHERE application.id = $1`,
     [applicationId],

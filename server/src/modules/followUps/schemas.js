@@ -29,7 +29,6 @@ const followUpSchema = defineObject({
   sentDate: dateSchema,
   ...flagProperties,
   visitDate: allowNull(dateSchema),
-  hasAttachedDoctorNote: booleanSchema,
   doctorNotes: { type: 'array', items: doctorNoteSchema },
   decision: allowNull(decisionSchema),
   decisionDate: allowNull(dateSchema),
