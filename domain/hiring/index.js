@@ -1,1 +1,6 @@
-export {};
+export * from './constants.js';
+export * from './districtName.js';
+export * from './jobPost.js';
+export * from './pay.js';
+export * from './resume.js';
+export * from './shift.js';
