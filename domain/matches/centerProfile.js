@@ -7,7 +7,7 @@ export const CENTER_PROFILE_LIMITS = {
   introductionLength: 600,
   highlightCount: 4,
   highlightLength: 30,
-  hoursLength: 100,
+  hoursLength: 300,
   openSlots: 999,
 };
 

@@ -7,8 +7,9 @@ CREATE TABLE center_claims (
   contact_name text NOT NULL,
   -- Becomes the center's public number on approval.
   center_phone text NOT NULL,
-  -- The center's number before the claim. It is restored when the partnership ends.
+  -- The center's values before the claim. They are restored when the partnership ends.
   listed_phone text,
+  listed_hours text,
   -- The typed 장기요양기관기호 of a center that this claim registered; NULL for a listed center.
   registration_code text,
   -- Why the claim was rejected or revoked.

@@ -57,20 +57,42 @@ export async function deleteCenter(database, centerId) {
   await database.query('DELETE FROM centers WHERE id = $1', [centerId]);
 }
 
-export async function grantPartnerStatus(database, { centerId, centerPhone, isRegistration }) {
+export async function grantPartnerStatus(database, { centerId, centerPhone }, grantedAt) {
   await database.query(
-    'UPDATE centers SET is_partner = true, phone = $2, is_hidden = is_hidden AND NOT $3 WHERE id = $1',
-    [centerId, centerPhone, isRegistration],
+    'UPDATE centers SET is_partner = true, phone = $2, profile_updated_at = $3 WHERE id = $1',
+    [centerId, centerPhone, grantedAt],
   );
 }
 
-/** Also erases what the partner wrote, and hides a center that only its claim had listed. */
-export async function removePartnerStatus(database, { centerId, listedPhone, isRegistration }) {
+/** Also erases what the partner wrote. */
+export async function removePartnerStatus(database, { centerId, listedPhone, listedHours }) {
   await database.query(
-    `UPDATE centers SET is_partner = false, phone = $2, is_hidden = is_hidden OR $3,
-       introduction = NULL, highlights = '{}', hours = NULL, open_slots = NULL,
-       is_location_exact = false, profile_updated_at = NULL
+    `UPDATE centers SET is_partner = false, phone = $2, hours = $3, introduction = NULL,
+       highlights = '{}', open_slots = NULL, is_location_exact = false, profile_updated_at = NULL
      WHERE id = $1`,
-    [centerId, listedPhone, isRegistration],
+    [centerId, listedPhone, listedHours],
+  );
+}
+
+/**
+ * The center takes `registrationCode`, so that a later import updates it instead of adding a
+ * duplicate. A closed center that has the same code keeps it.
+ */
+export async function publishRegisteredCenter(database, { centerId, registrationCode }) {
+  await database.query(
+    `UPDATE centers SET is_hidden = false,
+       institution_code =
+         CASE WHEN NOT EXISTS (SELECT FROM centers WHERE institution_code = $2) THEN $2 END
+     WHERE id = $1`,
+    [centerId, registrationCode],
+  );
+}
+
+/** Changes nothing if an import has listed the center since it was registered. */
+export async function hideRegisteredCenter(database, centerId) {
+  await database.query(
+    `UPDATE centers SET is_hidden = true, institution_code = NULL
+     WHERE id = $1 AND listing_status IS NULL`,
+    [centerId],
   );
 }

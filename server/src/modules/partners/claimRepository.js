@@ -22,7 +22,7 @@ export async function listClaims(database, { status, name, after }) {
   const { rows } = await database.query(
     `${SELECT_CLAIMS}
      WHERE claim.status = $1
-       AND ($2 = '' OR strpos(lower(replace(centers.name, ' ', '')), lower(replace($2, ' ', ''))) > 0)
+       AND ($2 = '' OR strpos(centers.folded_name, fold_name($2)) > 0)
        AND ($3::timestamptz IS NULL OR (claim.created_at, claim.id) < ($3, $4))
      ORDER BY claim.created_at DESC, claim.id DESC LIMIT $5`,
     [status, name, after.createdAt, after.id, PAGE_SIZE + 1],
@@ -57,8 +57,8 @@ export async function lockClaims(transaction) {
 export async function insertClaim(database, claim) {
   await database.query(
     `INSERT INTO center_claims (id, user_id, center_id, status, contact_name, center_phone,
-       listed_phone, registration_code, created_at)
-     SELECT $1, $2, id, 'pending', $4, $5, phone, $6, $7 FROM centers WHERE id = $3`,
+       listed_phone, listed_hours, registration_code, created_at)
+     SELECT $1, $2, id, 'pending', $4, $5, phone, hours, $6, $7 FROM centers WHERE id = $3`,
     [
       claim.id,
       claim.userId,

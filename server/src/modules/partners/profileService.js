@@ -1,6 +1,10 @@
-import { normalizeCenterProfile, validateCenterProfile } from '@naranhi/domain';
+import {
+  estimateDistanceMeters,
+  normalizeCenterProfile,
+  validateCenterProfile,
+} from '@naranhi/domain';
 import { ApiError, assertValid } from '../../errors.js';
-import { estimateDistanceMeters, findDistrict } from '../addresses/regions.js';
+import { findDistrict } from '../addresses/regions.js';
 import { PartnerRequiredError } from './access.js';
 import { findProfile, updatePin, updateProfile } from './centerRepository.js';
 

@@ -1,9 +1,9 @@
-import { NotFoundError } from '../../errors.js';
+import { ApiError, NotFoundError } from '../../errors.js';
 import { closeJobPosts } from '../jobPosts/service.js';
 import { cancelCenterMatches } from '../matches/lifecycle.js';
 import { notifyUser } from '../notifications/service.js';
 import { logOperatorAction } from '../operatorActions/repository.js';
-import { grantPartnerStatus, removePartnerStatus } from './centerRepository.js';
+import * as centerRepository from './centerRepository.js';
 import * as claimRepository from './claimRepository.js';
 import { ClaimStatusError } from './claimService.js';
 
@@ -14,11 +14,25 @@ const REVIEWS_BY_ACTION = {
 };
 
 function notifyClaimant(transaction, claim, { type, now }) {
-  return notifyUser(transaction, { userId: claim.userId, type, targetId: claim.id, createdAt: now });
+  return notifyUser(transaction, {
+    userId: claim.userId,
+    type,
+    targetId: claim.id,
+    createdAt: now,
+  });
+}
+
+async function publishRegistration(transaction, claim) {
+  const { institutionCode } = claim;
+  if (await centerRepository.isCenterListed(transaction, { institutionCode })) {
+    throw new ApiError(409, 'center_already_listed', 'A listed center has this institutionCode');
+  }
+  await centerRepository.publishRegisteredCenter(transaction, claim);
 }
 
 async function startPartnership(transaction, claim, now) {
-  await grantPartnerStatus(transaction, claim);
+  if (claim.isRegistration) await publishRegistration(transaction, claim);
+  await centerRepository.grantPartnerStatus(transaction, claim, now);
   const otherClaims = await claimRepository.rejectPendingClaims(transaction, {
     centerId: claim.centerId,
     reason: 'alreadyClaimed',
@@ -32,7 +46,8 @@ async function startPartnership(transaction, claim, now) {
 export async function endPartnership(transaction, claim, now) {
   const { centerId } = claim;
   // This waits for the matches and posts that are being inserted, so the next steps include them.
-  await removePartnerStatus(transaction, claim);
+  await centerRepository.removePartnerStatus(transaction, claim);
+  if (claim.isRegistration) await centerRepository.hideRegisteredCenter(transaction, centerId);
   await cancelCenterMatches(transaction, { centerId, now });
   await closeJobPosts(transaction, { centerId, now });
 }
