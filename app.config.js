@@ -1,46 +1,112 @@
+const locales = require('./locales/native.json');
 const { version } = require('./package.json');
+const { readBuildEnvironment } = require('./plugins/buildEnvironment');
 
 const APP_IDENTIFIER = 'kr.naranhi.app';
 const BACKGROUND_COLOR = '#f3e8ff';
+const PRIMARY_COLOR = '#7e22ce';
+
+const { isRelease, apiUrl, buildNumber, mapsKeys, firebaseFiles, hasFirebase } =
+  readBuildEnvironment(process.env);
+// A phone in any language but Korean shows English.
+const permissionTexts = locales.en.ios;
+
+const permissionPlugins = [
+  ['expo-secure-store', { faceIDPermission: false }],
+  [
+    'expo-image-picker',
+    {
+      cameraPermission: permissionTexts.NSCameraUsageDescription,
+      photosPermission: permissionTexts.NSPhotoLibraryUsageDescription,
+    },
+  ],
+  [
+    'expo-audio',
+    {
+      microphonePermission: permissionTexts.NSMicrophoneUsageDescription,
+      enableBackgroundPlayback: false,
+    },
+  ],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
+      locationAlwaysPermission: false,
+      locationAlwaysAndWhenInUsePermission: false,
+      locationFullAccuracyPermission: false,
+      motionUsagePermission: false,
+    },
+  ],
+  [
+    'expo-notifications',
+    {
+      icon: './assets/notification-icon.png',
+      color: PRIMARY_COLOR,
+      defaultChannel: 'default',
+      mode: isRelease ? 'production' : 'development',
+    },
+  ],
+];
+
+const firebasePlugins = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'static' } }],
+  './plugins/withFirebaseConfigure',
+];
 
 module.exports = {
-  name: '나란히',
+  name: 'Naranhi',
   slug: 'naranhi',
   scheme: 'naranhi',
   version,
+  locales,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_IDENTIFIER },
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    buildNumber: String(buildNumber),
+    googleServicesFile: firebaseFiles.ios,
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: !isRelease,
+      },
+    },
+  },
   android: {
     package: APP_IDENTIFIER,
+    versionCode: buildNumber,
+    googleServicesFile: firebaseFiles.android,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#7e22ce' },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PRIMARY_COLOR },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
-    'expo-dev-client',
-    'expo-localization',
-    'expo-secure-store',
+    ['expo-dev-client', { addGeneratedScheme: !isRelease }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: BACKGROUND_COLOR },
     ],
     [
-      'expo-image-picker',
-      {
-        cameraPermission: '신분증과 의사소견서를 찍어 신청서에 붙일 때 카메라를 써요.',
-        photosPermission: '신분증과 의사소견서 사진을 골라 신청서에 붙일 때 사진을 써요.',
-      },
+      'react-native-maps',
+      { androidGoogleMapsApiKey: mapsKeys.android, iosGoogleMapsApiKey: mapsKeys.ios },
     ],
-    [
-      'expo-audio',
-      {
-        microphonePermission: '목소리 검사를 녹음할 때 마이크를 써요.',
-        enableBackgroundPlayback: false,
-      },
-    ],
-    ['expo-location', { locationWhenInUsePermission: '가까운 센터를 찾을 때 현재 위치를 써요.' }],
+    ...permissionPlugins,
+    ...(hasFirebase ? firebasePlugins : []),
+    './plugins/withBackupExclusion',
+    './plugins/withLegacyCameraStorage',
   ],
-  extra: { apiUrl: process.env.API_URL ?? 'http://127.0.0.1:3000' },
+  extra: {
+    apiUrl,
+    hasFirebase,
+    hasGoogleMapsKey: { android: Boolean(mapsKeys.android), ios: Boolean(mapsKeys.ios) },
+  },
 };

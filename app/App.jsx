@@ -6,7 +6,11 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { fontFamilies } from '@/constants/theme';
+import { queryClient } from '@/services/queryClient';
 import { AppProviders } from './AppProviders';
+import { CrashScreen } from './errors/CrashScreen';
+import { ErrorBoundary } from './errors/ErrorBoundary';
+import { subscribeToUnexpectedErrors } from './errors/queryErrors';
 import { initializeApp } from './initializeApp';
 import { RootNavigator } from './navigation/RootNavigator';
 
@@ -18,13 +22,14 @@ const FONTS = {
 
 SplashScreen.preventAutoHideAsync();
 
-export function App({ adapters }) {
+function AppContent({ adapters }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [isInitialized, setIsInitialized] = useState(false);
+  const [initializationError, setInitializationError] = useState(null);
   const isReady = isInitialized && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    initializeApp(adapters).then(() => setIsInitialized(true));
+    initializeApp(adapters).then(() => setIsInitialized(true), setInitializationError);
   }, [adapters]);
 
   useEffect(() => {
@@ -38,11 +43,40 @@ export function App({ adapters }) {
     if (isReady) SplashScreen.hideAsync();
   }, [isReady]);
 
+  if (initializationError) throw initializationError;
   if (!isReady) return null;
   return (
     <AppProviders adapters={adapters}>
-      <StatusBar style="dark" />
       <RootNavigator />
     </AppProviders>
+  );
+}
+
+function renderCrashScreen(remountApp) {
+  function restartApp() {
+    // A cached response can be what caused the crash.
+    queryClient.clear();
+    remountApp();
+  }
+  return <CrashScreen onRestart={restartApp} />;
+}
+
+export function App({ adapters }) {
+  const { reportError } = adapters.crashReporter;
+
+  useEffect(() => subscribeToUnexpectedErrors(reportError), [reportError]);
+
+  function handleCrash(error) {
+    reportError(error);
+    SplashScreen.hideAsync();
+  }
+
+  return (
+    <>
+      <StatusBar style="dark" />
+      <ErrorBoundary onError={handleCrash} renderFallback={renderCrashScreen}>
+        <AppContent adapters={adapters} />
+      </ErrorBoundary>
+    </>
   );
 }

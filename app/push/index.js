@@ -1,1 +1,3 @@
-export const pushFeature = {};
+import { PushEffects } from './PushEffects';
+
+export const pushFeature = { SessionEffects: PushEffects };

@@ -1,3 +1,4 @@
+/** Logs each error instead of sending it. */
 export function createPreviewCrashReporter() {
-  return {};
+  return { reportError: (error) => console.warn('Crash report:', error) };
 }

@@ -1,3 +1,3 @@
 export function createMockCrashReporter() {
-  return {};
+  return { reportError: jest.fn() };
 }

@@ -1,3 +1,5 @@
-export function createMockPush() {
-  return {};
+import { createPreviewPush } from '@/dev/adapters/push';
+
+export function createMockPush(initialState) {
+  return { ...createPreviewPush(initialState), unregister: jest.fn(async () => {}) };
 }
