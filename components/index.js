@@ -35,6 +35,7 @@ export { ReadAloudButton } from './ReadAloudButton';
 export { RowGroup } from './RowGroup';
 export { ListScreen } from './screen/ListScreen';
 export { Screen } from './screen/Screen';
+export { ScreenFrame } from './screen/ScreenFrame';
 export { Sheet } from './Sheet';
 export { EmptyState } from './states/EmptyState';
 export { NotFoundState } from './states/NotFoundState';

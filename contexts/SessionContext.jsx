@@ -33,8 +33,9 @@ function buildReadCacheOptions(storage) {
     }),
     buster: READ_CACHE_VERSION,
     maxAge: Infinity,
-    // A query whose last refetch failed still holds data that must open offline.
     dehydrateOptions: {
+      shouldDehydrateMutation: () => false,
+      // A query whose last refetch failed still holds data that must open offline.
       shouldDehydrateQuery: ({ meta, state }) =>
         Boolean(meta?.isPersisted) && state.data !== undefined,
     },

@@ -13,3 +13,8 @@ textarea {
   outline: none;
   min-width: 0;
 }
+
+/* A multiline field grows with its text, as on the phone. */
+textarea {
+  field-sizing: content;
+}

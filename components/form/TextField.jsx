@@ -1,6 +1,12 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { colors, fontFamilies, fontSizes, foregroundColors } from '@/constants/theme';
+import {
+  colors,
+  fontFamilies,
+  fontSizes,
+  foregroundColors,
+  LINE_HEIGHT_RATIO,
+} from '@/constants/theme';
 import { useIsStackedLayout, useTextScale } from '@/hooks/useTextScale';
 import { Icon } from '../Icon';
 import { scaleFontSize } from '../Text';
@@ -24,6 +30,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const isStacked = useIsStackedLayout();
   const fontSize = scaleFontSize(fontSizes.body, useTextScale());
+  // iOS misplaces the text of a single-line input that has a line height.
+  const lineHeight = inputProps.multiline ? fontSize * LINE_HEIGHT_RATIO : undefined;
 
   return (
     <Field label={label} hint={hint} errorCode={errorCode}>
@@ -37,7 +45,12 @@ export function TextField({
           placeholderTextColor={colors.gray[500]}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`flex-1 py-3 ${inputProps.multiline ? 'min-h-32' : 'min-h-12'}`}
-          style={{ fontSize, fontFamily: fontFamilies.regular, color: foregroundColors.default }}
+          style={{
+            fontSize,
+            lineHeight,
+            fontFamily: fontFamilies.regular,
+            color: foregroundColors.default,
+          }}
           value={value ?? ''}
           onChangeText={onChange}
           {...inputProps}
