@@ -30,7 +30,7 @@ mount_private_directories() {
   (cd "$spool" && mkdir archive client dev docq doneq etc info log pollq recvq sendq status tmp)
   cp /etc/hylafax/setup.cache /etc/hylafax/lutRS18.pcf "$config_directory/config" "$spool/etc"
   mkfifo "$spool/FIFO"
-  faxadduser -f "$work_directory/hosts.hfaxd" -u 1000 -p "$TELECOM_PASSWORD" naranhi
+  faxadduser -f "$work_directory/hosts.hfaxd" -u 1000 -p secret -a secret naranhi
   install -m 600 "$work_directory/hosts.hfaxd" "$spool/etc"
   chown -R uucp:uucp "$spool"
 }
@@ -62,10 +62,9 @@ start_modem receiver 4571 4570
 start_faxgetty sender
 start_faxgetty receiver
 
-sed "s/PASSWORD/$TELECOM_PASSWORD/" "$config_directory/kannel.conf" >"$work_directory/kannel.conf"
-bearerbox "$work_directory/kannel.conf" >"$work_directory/bearerbox.log" 2>&1 &
+bearerbox "$config_directory/kannel.conf" >"$work_directory/bearerbox.log" 2>&1 &
 wait_until is_listening 13001
-smsbox "$work_directory/kannel.conf" >"$work_directory/smsbox.log" 2>&1 &
+smsbox "$config_directory/kannel.conf" >"$work_directory/smsbox.log" 2>&1 &
 
 wait_until is_listening 13013
 wait_until is_listening 4559
