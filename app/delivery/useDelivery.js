@@ -9,8 +9,9 @@ const POLL_INTERVAL_MS = 2000;
 const getQueryKey = (applicationId) => ['deliveries', applicationId];
 
 function invalidateDependentQueries() {
-  const resources = ['applications', 'followUps', 'notifications'];
-  return Promise.all(resources.map((resource) => queryClient.invalidateQueries({ queryKey: [resource] })));
+  for (const resource of ['applications', 'followUps', 'notifications']) {
+    queryClient.invalidateQueries({ queryKey: [resource] });
+  }
 }
 
 /** Polls until the fax is sent or has failed. */
@@ -42,7 +43,7 @@ export function useDeliveryMutation(mutationFn, onChanged) {
       const queryKey = getQueryKey(delivery.applicationId);
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, delivery);
-      await invalidateDependentQueries();
+      invalidateDependentQueries();
       onChanged?.(delivery);
     },
     // After a timeout or a conflict, the status on the server can differ from the one shown.

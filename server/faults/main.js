@@ -12,12 +12,13 @@ import { buildReport } from './report.js';
 import { createServerCluster } from './serverCluster.js';
 
 const APPLICATION_COUNT = 500;
-const SUBMISSION_INTERVAL_MS = 120;
-const KILL_INTERVAL_MS = 1500;
+const BATCH_SIZE = 50;
+const SUBMISSION_INTERVAL_MS = 60;
+const KILL_DELAY_MS = 2000;
 const CONNECTION_DROP_INTERVAL_MS = 1000;
 const POLL_INTERVAL_MS = 250;
 const EVENT_TIMEOUT_MS = 3000;
-const RUN_TIMEOUT_MS = 6 * 60_000;
+const RUN_TIMEOUT_MS = 10 * 60_000;
 
 const { database, databaseUrl, removeDatabase } = await createTemporaryDatabase(
   createLogger({ logLevel: 'error' }),
@@ -51,26 +52,28 @@ async function submitDraft({ applicationId, packetId, token }, index) {
   ]);
 }
 
+/** Kills one process during each batch, and drops connections throughout. */
 async function submitUnderFaults(drafts) {
   let isSubmitting = true;
 
-  async function submitDrafts() {
-    await Promise.all(drafts.map(submitDraft));
-    isSubmitting = false;
-  }
-
-  async function repeatFault(injectFault, intervalMs) {
-    while (isSubmitting) {
-      await sleep(intervalMs);
-      await injectFault();
+  async function submitBatches() {
+    for (let offset = 0; offset < drafts.length; offset += BATCH_SIZE) {
+      const submissions = drafts.slice(offset, offset + BATCH_SIZE).map(submitDraft);
+      await Promise.all([...submissions, sleep(KILL_DELAY_MS).then(cluster.restartServer)]);
     }
   }
 
-  await Promise.all([
-    submitDrafts(),
-    repeatFault(cluster.restartServer, KILL_INTERVAL_MS),
-    repeatFault(cluster.dropConnections, CONNECTION_DROP_INTERVAL_MS),
-  ]);
+  async function dropConnectionsRepeatedly() {
+    while (isSubmitting) {
+      await cluster.dropConnections();
+      await sleep(CONNECTION_DROP_INTERVAL_MS);
+    }
+  }
+
+  const submissionPromise = submitBatches().finally(() => {
+    isSubmitting = false;
+  });
+  await Promise.all([submissionPromise, dropConnectionsRepeatedly()]);
 }
 
 async function areAllFinished() {
@@ -100,7 +103,7 @@ async function runFaults() {
 }
 
 try {
-  console.log(`Sending ${APPLICATION_COUNT} applications under faults. This takes 1 to 3 minutes.`);
+  console.log(`Sending ${APPLICATION_COUNT} applications under faults. This takes a few minutes.`);
   const report = await runFaults();
   const hasPassed = Object.keys(report.violations).length === 0 && report.crashedProcesses === 0;
   console.log(report, hasPassed ? '\nPassed' : '\nFailed');

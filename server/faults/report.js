@@ -9,7 +9,8 @@ const VIOLATIONS = {
     notificationTypes.join() !== NOTIFICATION_TYPES_BY_STATUS[status],
   'dialed after its delivery was recorded': ({ jobs }) => jobs.some((job) => job.isDialedAfterSent),
   'dialed more than four times': ({ jobs }) => jobs.length > MAX_FAX_ATTEMPT_COUNT,
-  'sent without a delivered fax': ({ status, jobs }) => status === 'sent' && !jobs.some(isDelivered),
+  'sent without a delivered fax': ({ status, jobs }) =>
+    status === 'sent' && !jobs.some(isDelivered),
   'delivery missed for an undocumented reason': (application) =>
     listMissedDeliveryCauses(application).includes('unexplained'),
 };
@@ -49,7 +50,9 @@ export async function buildReport(database, faxJobs) {
   }));
   const countMissedDeliveries = (status) =>
     countValues(
-      applications.filter((application) => application.status === status).flatMap(listMissedDeliveryCauses),
+      applications
+        .filter((application) => application.status === status)
+        .flatMap(listMissedDeliveryCauses),
     );
 
   return {

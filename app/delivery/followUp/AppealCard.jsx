@@ -18,10 +18,15 @@ export function AppealCard({ delivery: { cardId, isCardDeleted }, followUp }) {
         icon="hand-left"
         tone={isOpen ? 'amber' : 'gray'}
         title={t('followUp.appeal.title')}
-        description={t(isOpen ? 'followUp.appeal.open' : 'followUp.appeal.closed', { date: formatDate(deadline) })}
+        description={t(isOpen ? 'followUp.appeal.open' : 'followUp.appeal.closed', {
+          date: formatDate(deadline),
+        })}
       >
         {remainingDayCount > 0 && (
-          <Badge tone="amber" label={t('followUp.appeal.remaining', { count: remainingDayCount })} />
+          <Badge
+            tone="amber"
+            label={t('followUp.appeal.remaining', { count: remainingDayCount })}
+          />
         )}
       </ListRow>
       {!isCardDeleted && (

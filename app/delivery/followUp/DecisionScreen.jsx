@@ -2,7 +2,19 @@ import { GRANTABLE_GRADES, INSURER_DECISIONS, validateDecision } from '@naranhi/
 import { useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ChoiceList, DateField, ErrorNotice, FormField, Heading, QueryPlaceholder, Screen, SelectField, UnsavedChangesGuard } from '@/components';
+import {
+  Button,
+  Card,
+  ChoiceList,
+  DateField,
+  ErrorNotice,
+  FormField,
+  Heading,
+  QueryPlaceholder,
+  Screen,
+  SelectField,
+  UnsavedChangesGuard,
+} from '@/components';
 import { useToast } from '@/contexts/ToastContext';
 import { useDomainForm } from '@/hooks/useDomainForm';
 import { useToday } from '@/hooks/useToday';
@@ -91,7 +103,11 @@ function DecisionForm({ followUp, onSaved }) {
       footer={
         <>
           <ErrorNotice error={recording.error} />
-          <Button label={t('common.save')} isLoading={recording.isPending} onPress={() => handleSubmit(saveValues)()} />
+          <Button
+            label={t('common.save')}
+            isLoading={recording.isPending}
+            onPress={() => handleSubmit(saveValues)()}
+          />
         </>
       }
     >

@@ -37,7 +37,9 @@ export function DoctorNoteSheet({ followUp, onClose }) {
       )}
       <Button
         variant="text"
-        label={t(isDoctorNoteFiledElsewhere ? 'followUp.doctorNote.undo' : 'followUp.doctorNote.markFiled')}
+        label={t(
+          isDoctorNoteFiledElsewhere ? 'followUp.doctorNote.undo' : 'followUp.doctorNote.markFiled',
+        )}
         isLoading={update.isPending}
         onPress={toggleFiledElsewhere}
       />

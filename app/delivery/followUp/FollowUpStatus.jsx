@@ -73,7 +73,9 @@ export function FollowUpStatus({ deliveryQuery }) {
     <StatusLayout
       deliveryQuery={deliveryQuery}
       followUp={followUp}
-      primaryButton={followUp && !isCardDeleted && <NextStepButton {...recordProps} stepActions={stepActions} />}
+      primaryButton={
+        followUp && !isCardDeleted && <NextStepButton {...recordProps} stepActions={stepActions} />
+      }
       secondaryButton={<RecordButton applicationId={applicationId} />}
     >
       {followUp?.decision === 'refused' && <AppealCard {...recordProps} />}
@@ -82,7 +84,9 @@ export function FollowUpStatus({ deliveryQuery }) {
       ) : (
         <QueryPlaceholder query={followUpQuery} skeletonCardCount={2} />
       )}
-      {followUp && StepSheet && <StepSheet {...recordProps} onClose={() => setOpenStepName(null)} />}
+      {followUp && StepSheet && (
+        <StepSheet {...recordProps} onClose={() => setOpenStepName(null)} />
+      )}
     </StatusLayout>
   );
 }

@@ -18,7 +18,9 @@ export function ReceiptSheet({ delivery, followUp: { isReceiptConfirmed }, onClo
         variant={isReceiptConfirmed ? 'text' : 'primary'}
         label={t(isReceiptConfirmed ? 'followUp.receipt.undo' : 'followUp.receipt.confirm')}
         isLoading={update.isPending}
-        onPress={() => update.mutate({ isReceiptConfirmed: !isReceiptConfirmed }, { onSuccess: onClose })}
+        onPress={() =>
+          update.mutate({ isReceiptConfirmed: !isReceiptConfirmed }, { onSuccess: onClose })
+        }
       />
     </>
   );
@@ -29,7 +31,10 @@ export function ReceiptSheet({ delivery, followUp: { isReceiptConfirmed }, onClo
       <View className="gap-2 rounded-2xl bg-purple-50 p-4">
         <DetailRow label={t('delivery.fields.branch')} value={delivery.insurerBranch} />
         <DetailRow label={t('delivery.fields.faxNumber')} value={formatPhone(delivery.faxNumber)} />
-        <DetailRow label={t('delivery.fields.sentAt')} value={formatDateTime(delivery.finishedAt)} />
+        <DetailRow
+          label={t('delivery.fields.sentAt')}
+          value={formatDateTime(delivery.finishedAt)}
+        />
       </View>
       <Notice message={t('followUp.receipt.notFoundHint')} />
       <Button

@@ -12,13 +12,22 @@ export function VisitSheet({ followUp: { applicationId, sentDate, visitDate }, o
     defaultValues: { visitDate: formatDateInput(visitDate) },
     validate: (values) => validateVisit(values, { sentDate }),
   });
-  const saveValues = (values) => update.mutate(values, { onSuccess: onClose, onError: showFieldErrors });
+  const saveValues = (values) =>
+    update.mutate(values, { onSuccess: onClose, onError: showFieldErrors });
   const footer = (
     <>
       <ErrorNotice error={update.error} />
-      <Button label={t('common.save')} isLoading={update.isPending} onPress={handleSubmit(saveValues)} />
+      <Button
+        label={t('common.save')}
+        isLoading={update.isPending}
+        onPress={handleSubmit(saveValues)}
+      />
       {visitDate && (
-        <Button variant="text" label={t('followUp.visit.clear')} onPress={() => saveValues({ visitDate: null })} />
+        <Button
+          variant="text"
+          label={t('followUp.visit.clear')}
+          onPress={() => saveValues({ visitDate: null })}
+        />
       )}
     </>
   );

@@ -2,7 +2,17 @@ import { formatPhone, parsePhone, validateBranchRoute } from '@naranhi/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, ConfirmSheet, FormField, Heading, PhoneField, QueryState, Screen, UnsavedChangesGuard } from '@/components';
+import {
+  Button,
+  Card,
+  ConfirmSheet,
+  FormField,
+  Heading,
+  PhoneField,
+  QueryState,
+  Screen,
+  UnsavedChangesGuard,
+} from '@/components';
 import { useToast } from '@/contexts/ToastContext';
 import { useDomainForm } from '@/hooks/useDomainForm';
 import { formatDateTime } from '@/locales/format';
@@ -32,14 +42,29 @@ function BranchNumberForm({ branchRoute, onSaved }) {
   return (
     <Screen
       title={t('branchNumbers.editorTitle')}
-      footer={<Button label={t('branchNumbers.confirm')} onPress={handleSubmit((values) => setValidValues(values))} />}
+      footer={
+        <Button
+          label={t('branchNumbers.confirm')}
+          onPress={handleSubmit((values) => setValidValues(values))}
+        />
+      }
     >
       <Card>
         <View className="gap-1">
-          <Heading title={districtName} description={confirmedAt && t('branchNumbers.confirmedAt', { time: formatDateTime(confirmedAt) })} />
+          <Heading
+            title={districtName}
+            description={
+              confirmedAt && t('branchNumbers.confirmedAt', { time: formatDateTime(confirmedAt) })
+            }
+          />
           <RouteBadges branchRoute={branchRoute} />
         </View>
-        <FormField control={control} name="branchName" icon="business-outline" label={t('delivery.fields.branch')} />
+        <FormField
+          control={control}
+          name="branchName"
+          icon="business-outline"
+          label={t('delivery.fields.branch')}
+        />
         <FormField
           control={control}
           name="faxNumber"
@@ -54,7 +79,9 @@ function BranchNumberForm({ branchRoute, onSaved }) {
       {validValues && (
         <ConfirmSheet
           isVisible
-          title={t('branchNumbers.confirmTitle', { faxNumber: formatPhone(parsePhone(validValues.faxNumber)) })}
+          title={t('branchNumbers.confirmTitle', {
+            faxNumber: formatPhone(parsePhone(validValues.faxNumber)),
+          })}
           message={t('branchNumbers.confirmMessage', { districtName })}
           confirmLabel={t('common.confirm')}
           isLoading={confirmation.isPending}

@@ -41,7 +41,10 @@ export function BranchNumbersScreen({ navigation }) {
       />
       <FilterChips
         label={t('branchNumbers.filterLabel')}
-        options={Object.keys(PREDICATES_BY_FILTER).map((value) => ({ value, label: t(`branchNumbers.filters.${value}`) }))}
+        options={Object.keys(PREDICATES_BY_FILTER).map((value) => ({
+          value,
+          label: t(`branchNumbers.filters.${value}`),
+        }))}
         value={filter}
         onChange={setFilter}
       />
@@ -59,7 +62,9 @@ export function BranchNumbersScreen({ navigation }) {
           <ListRow
             title={route.districtName}
             description={`${route.branchName} · ${formatPhone(route.faxNumber)}`}
-            onPress={() => navigation.navigate('BranchNumberEditor', { regionCode: route.regionCode })}
+            onPress={() =>
+              navigation.navigate('BranchNumberEditor', { regionCode: route.regionCode })
+            }
           >
             <RouteBadges branchRoute={route} />
           </ListRow>
@@ -70,7 +75,11 @@ export function BranchNumbersScreen({ navigation }) {
           illustration="search"
           title={t('branchNumbers.emptyTitle')}
           description={t('branchNumbers.emptyDescription')}
-          action={{ variant: 'secondary', label: t('branchNumbers.showAll'), onPress: clearFilters }}
+          action={{
+            variant: 'secondary',
+            label: t('branchNumbers.showAll'),
+            onPress: clearFilters,
+          }}
         />
       }
     />

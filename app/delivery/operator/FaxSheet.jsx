@@ -24,7 +24,10 @@ function AttemptRow({ attempt, attemptNumber }) {
           {formatPhone(attempt.faxNumber)}
         </Text>
       </View>
-      <Badge tone={TONES_BY_ATTEMPT_STATUS[attempt.status] ?? 'rose'} label={t(`faxes.attemptStatuses.${attempt.status}`)} />
+      <Badge
+        tone={TONES_BY_ATTEMPT_STATUS[attempt.status] ?? 'rose'}
+        label={t(`faxes.attemptStatuses.${attempt.status}`)}
+      />
     </View>
   );
 }
@@ -51,8 +54,19 @@ export function FaxSheet({ fax, onClose }) {
   const footer = (
     <>
       <ErrorNotice error={retry.error} />
-      {fax.isRetryable && <Button icon="refresh" label={t('delivery.retry')} isLoading={retry.isPending} onPress={retry.mutate} />}
-      <Button variant={fax.confirmationDeadline ? 'primary' : 'text'} label={t('faxes.checkNumber')} onPress={openBranchNumber} />
+      {fax.isRetryable && (
+        <Button
+          icon="refresh"
+          label={t('delivery.retry')}
+          isLoading={retry.isPending}
+          onPress={retry.mutate}
+        />
+      )}
+      <Button
+        variant={fax.confirmationDeadline ? 'primary' : 'text'}
+        label={t('faxes.checkNumber')}
+        onPress={openBranchNumber}
+      />
     </>
   );
 
@@ -60,9 +74,17 @@ export function FaxSheet({ fax, onClose }) {
     <Sheet isVisible title={fax.insurerBranch} footer={footer} onClose={onClose}>
       <View className="gap-2 rounded-2xl bg-purple-50 p-4">
         <DetailRow label={t('delivery.fields.status')} value={label} color={tone} />
-        <DetailRow label={t('delivery.fields.document')} value={t('faxes.document', { documentName: getDocumentName(fax, t), pageCount: fax.pageCount })} />
+        <DetailRow
+          label={t('delivery.fields.document')}
+          value={t('faxes.document', {
+            documentName: getDocumentName(fax, t),
+            pageCount: fax.pageCount,
+          })}
+        />
         <DetailRow label={t('delivery.fields.faxNumber')} value={formatPhone(fax.faxNumber)} />
-        {fax.confirmationDeadline && <DetailRow label={t('faxes.deadline')} value={formatDateTime(fax.confirmationDeadline)} />}
+        {fax.confirmationDeadline && (
+          <DetailRow label={t('faxes.deadline')} value={formatDateTime(fax.confirmationDeadline)} />
+        )}
       </View>
       {fax.attemptHistory.map((attempt, index) => (
         <AttemptRow key={index} attempt={attempt} attemptNumber={index + 1} />

@@ -18,7 +18,13 @@ function FaxListItem({ fax, onPress }) {
 
   return (
     <Card spacing="rows">
-      <ListRow icon={icon} tone={tone} title={fax.insurerBranch} description={description.join(' · ')} onPress={onPress}>
+      <ListRow
+        icon={icon}
+        tone={tone}
+        title={fax.insurerBranch}
+        description={description.join(' · ')}
+        onPress={onPress}
+      >
         <View className="flex-row flex-wrap items-center gap-2 pt-1">
           <Badge tone={tone} label={label} />
           <Text variant="caption" color="gray">
@@ -53,7 +59,14 @@ export function FaxesScreen({ navigation }) {
         title={t('tabs.FaxesTab')}
         query={faxesQuery}
         getItemKey={(fax) => fax.applicationId}
-        header={<FilterChips label={t('faxes.filterLabel')} options={filterOptions} value={status} onChange={setStatus} />}
+        header={
+          <FilterChips
+            label={t('faxes.filterLabel')}
+            options={filterOptions}
+            value={status}
+            onChange={setStatus}
+          />
+        }
         renderItem={(fax) => <FaxListItem fax={fax} onPress={() => setSelectedFax(fax)} />}
         emptyState={
           <EmptyState

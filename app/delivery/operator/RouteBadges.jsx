@@ -12,7 +12,9 @@ export function RouteBadges({ branchRoute: { isConfirmed, waitingCount, faxNumbe
         <Badge tone="amber" label={t('branchNumbers.filters.unconfirmed')} />
       )}
       {faxNumber !== source.faxNumber && <Badge tone="blue" label={t('branchNumbers.corrected')} />}
-      {waitingCount > 0 && <Badge tone="rose" label={t('branchNumbers.waiting', { waitingCount })} />}
+      {waitingCount > 0 && (
+        <Badge tone="rose" label={t('branchNumbers.waiting', { waitingCount })} />
+      )}
     </View>
   );
 }

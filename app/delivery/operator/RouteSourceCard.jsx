@@ -15,14 +15,31 @@ export function RouteSourceCard({ source }) {
 
   return (
     <Card>
-      <Heading title={t('branchNumbers.source.title')} description={t('branchNumbers.source.description')} />
+      <Heading
+        title={t('branchNumbers.source.title')}
+        description={t('branchNumbers.source.description')}
+      />
       <DetailRow label={t('branchNumbers.source.number')} value={formatPhone(source.faxNumber)} />
       <DetailRow label={t('branchNumbers.source.date')} value={formatDate(source.retrievedOn)} />
-      {source.hasConflictingFaxNumber && <Notice tone="amber" icon="warning" message={t('branchNumbers.source.conflicting')} />}
-      {source.isBranchInferred && <Notice tone="amber" icon="warning" message={t('branchNumbers.source.inferred')} />}
+      {source.hasConflictingFaxNumber && (
+        <Notice tone="amber" icon="warning" message={t('branchNumbers.source.conflicting')} />
+      )}
+      {source.isBranchInferred && (
+        <Notice tone="amber" icon="warning" message={t('branchNumbers.source.inferred')} />
+      )}
       <ButtonRow>
-        <Button variant="secondary" icon="open-outline" label={t('branchNumbers.source.open')} onPress={() => linking.openUrl(source.url).catch(showError)} />
-        <Button variant="secondary" icon="call" label={t('branchNumbers.source.call')} onPress={() => callPhone(INSURER_PHONE)} />
+        <Button
+          variant="secondary"
+          icon="open-outline"
+          label={t('branchNumbers.source.open')}
+          onPress={() => linking.openUrl(source.url).catch(showError)}
+        />
+        <Button
+          variant="secondary"
+          icon="call"
+          label={t('branchNumbers.source.call')}
+          onPress={() => callPhone(INSURER_PHONE)}
+        />
       </ButtonRow>
     </Card>
   );

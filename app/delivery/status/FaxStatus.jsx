@@ -19,10 +19,17 @@ export function FaxStatus({ deliveryQuery }) {
   const isInProgress = isDeliveryInProgress(delivery);
 
   const resumeButton = (
-    <Button label={t('delivery.resumeDraft')} onPress={() => navigation.replace(...getDraftRoute(delivery))} />
+    <Button
+      label={t('delivery.resumeDraft')}
+      onPress={() => navigation.replace(...getDraftRoute(delivery))}
+    />
   );
   const cancelButton = (
-    <Button variant="secondary" label={t('delivery.cancel.action')} onPress={() => setIsConfirming(true)} />
+    <Button
+      variant="secondary"
+      label={t('delivery.cancel.action')}
+      onPress={() => setIsConfirming(true)}
+    />
   );
 
   return (
@@ -33,7 +40,9 @@ export function FaxStatus({ deliveryQuery }) {
     >
       {isInProgress && <Notice icon="notifications-outline" message={t('delivery.leaveHint')} />}
       {isInProgress && !parentId && <Timeline delivery={delivery} />}
-      {status !== 'draft' && !isErased && <PacketActions applicationId={applicationId} pageCount={pageCount} />}
+      {status !== 'draft' && !isErased && (
+        <PacketActions applicationId={applicationId} pageCount={pageCount} />
+      )}
       <ConfirmSheet
         isDestructive
         isVisible={isConfirming && status !== 'draft'}

@@ -28,7 +28,9 @@ export function OtherFilingMethods({ delivery }) {
         icon="business"
         tone="blue"
         title={t('delivery.otherMethods.visitTitle')}
-        description={t('delivery.otherMethods.visitDescription', { branchName: delivery.insurerBranch })}
+        description={t('delivery.otherMethods.visitDescription', {
+          branchName: delivery.insurerBranch,
+        })}
       />
       {!delivery.parentId && (
         <>

@@ -11,7 +11,9 @@ function ErasureNotice({ delivery: { finishedAt, isErased, erasureDate } }) {
   const { t } = useTranslation();
   if (!finishedAt) return null;
   const messageKey = isErased ? 'delivery.erased' : 'delivery.erasureDate';
-  return <Notice icon="lock-closed-outline" message={t(messageKey, { date: formatDate(erasureDate) })} />;
+  return (
+    <Notice icon="lock-closed-outline" message={t(messageKey, { date: formatDate(erasureDate) })} />
+  );
 }
 
 export function RecordButton({ applicationId }) {
@@ -27,7 +29,13 @@ export function RecordButton({ applicationId }) {
 }
 
 /** With large text, `secondaryButton` scrolls with the content, so the footer stays short. */
-export function StatusLayout({ deliveryQuery, followUp, primaryButton, secondaryButton, children }) {
+export function StatusLayout({
+  deliveryQuery,
+  followUp,
+  primaryButton,
+  secondaryButton,
+  children,
+}) {
   const { t } = useTranslation();
   const isStacked = useIsStackedLayout();
   const delivery = deliveryQuery.data;
@@ -35,7 +43,10 @@ export function StatusLayout({ deliveryQuery, followUp, primaryButton, secondary
 
   return (
     <Screen
-      title={t('delivery.title', { name: delivery.cardName, documentName: getDocumentName(delivery, t) })}
+      title={t('delivery.title', {
+        name: delivery.cardName,
+        documentName: getDocumentName(delivery, t),
+      })}
       onRefresh={() => queryClient.invalidateQueries()}
       footer={
         (primaryButton || footerSecondaryButton) && (
@@ -47,7 +58,9 @@ export function StatusLayout({ deliveryQuery, followUp, primaryButton, secondary
       }
     >
       <StaleDataNotice query={deliveryQuery} />
-      {delivery.isCardDeleted && <Notice tone="blue" icon="archive" message={t('delivery.readOnly')} />}
+      {delivery.isCardDeleted && (
+        <Notice tone="blue" icon="archive" message={t('delivery.readOnly')} />
+      )}
       <StatusHero delivery={delivery} followUp={followUp} />
       {children}
       {isStacked && secondaryButton}

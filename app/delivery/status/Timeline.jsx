@@ -14,10 +14,14 @@ const MARKER_CLASS_NAMES = {
 function StepMarker({ state, isLast }) {
   return (
     <View aria-hidden className="items-center">
-      <View className={`h-7 w-7 items-center justify-center rounded-full ${MARKER_CLASS_NAMES[state]}`}>
+      <View
+        className={`h-7 w-7 items-center justify-center rounded-full ${MARKER_CLASS_NAMES[state]}`}
+      >
         {state === 'done' && <Icon name="checkmark" size={18} color="white" />}
       </View>
-      {!isLast && <View className={`w-0.5 flex-1 ${state === 'done' ? 'bg-purple-400' : 'bg-purple-200'}`} />}
+      {!isLast && (
+        <View className={`w-0.5 flex-1 ${state === 'done' ? 'bg-purple-400' : 'bg-purple-200'}`} />
+      )}
     </View>
   );
 }
@@ -27,7 +31,9 @@ function TimelineStep({ name, state, description, hasError, isLast, onPress }) {
   const title = t(`followUp.${name}.title`);
   const label = `${title}, ${t(`followUp.stepStates.${state}`)}. ${description}`;
   const Container = onPress ? Touchable : View;
-  const containerProps = onPress ? { label, onPress } : { accessible: true, role: 'group', 'aria-label': label };
+  const containerProps = onPress
+    ? { label, onPress }
+    : { accessible: true, role: 'group', 'aria-label': label };
 
   return (
     <Container className="flex-row gap-3.5" {...containerProps}>

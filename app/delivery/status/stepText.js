@@ -35,7 +35,10 @@ function getDecisionMessage({ followUp: { sentDate, decisionDate }, today }) {
 
   const { expectedDate, extendedDate } = getDecisionDates(sentDate);
   if (today <= expectedDate) return { key: 'expected', date: formatMonthDay(expectedDate) };
-  return { key: today <= extendedDate ? 'extended' : 'overdue', date: formatMonthDay(extendedDate) };
+  return {
+    key: today <= extendedDate ? 'extended' : 'overdue',
+    date: formatMonthDay(extendedDate),
+  };
 }
 
 const MESSAGE_GETTERS_BY_STEP = {

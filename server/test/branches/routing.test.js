@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildBranchRouteFields } from '../../dev/fixtures/delivery.js';
-import { BRANCH_FAX_NUMBER, createApplicationWithStatus, failAttempts, listNotificationTypes, runJobsAfter, startDeliveryServer } from '../support/delivery.js';
+import {
+  BRANCH_FAX_NUMBER,
+  createApplicationWithStatus,
+  failAttempts,
+  listNotificationTypes,
+  runJobsAfter,
+  sendApplication,
+  startDeliveryServer,
+} from '../support/delivery.js';
 import { HOUR_MS, MINUTE_MS } from '../support/testServer.js';
 
 const ROUTE_URL = '/branch-routes/52111';
@@ -49,9 +57,9 @@ test('routes by the actual address when it differs from the registered one', asy
   const actualAddress = { address: '서울특별시 종로구 청운동 1', regionCode: '11110' };
   const formData = { applicant: { livesAtRegisteredAddress: false, actualAddress } };
 
-  const { readDelivery } = await createApplicationWithStatus(server, 'queued', { formData });
+  const delivery = await sendApplication(await server.createClient(), { formData });
 
-  assert.equal((await readDelivery()).insurerBranch, '종로지사');
+  assert.equal(delivery.insurerBranch, '종로지사');
 });
 
 test('keeps an application queued and undialed while its number is unconfirmed', async () => {
@@ -121,7 +129,11 @@ test('logs a correction with the previous number', async () => {
 
   const { details } = await server.database.queryRow('SELECT details FROM operator_actions');
 
-  assert.deepEqual(details, { branchName: '전주남부지사', faxNumber: '0630000001', previousFaxNumber: BRANCH_FAX_NUMBER });
+  assert.deepEqual(details, {
+    branchName: '전주남부지사',
+    faxNumber: '0630000001',
+    previousFaxNumber: BRANCH_FAX_NUMBER,
+  });
 });
 
 for (const faxNumber of ['279-1720', '010-0000-0001']) {

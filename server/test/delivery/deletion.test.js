@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { tasks } from '../../src/modules/delivery/jobs.js';
 import { createDraft } from '../support/applications.js';
-import { createApplicationWithStatus, deliverQueuedFaxes, runJobsAfter, startDeliveryServer } from '../support/delivery.js';
+import {
+  createApplicationWithStatus,
+  deliverQueuedFaxes,
+  runJobsAfter,
+  startDeliveryServer,
+} from '../support/delivery.js';
 import { DAY_MS, MINUTE_MS } from '../support/testServer.js';
 
 const server = await startDeliveryServer();

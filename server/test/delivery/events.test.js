@@ -1,6 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createApplicationWithStatus, failAttempts, listNotificationTypes, runJobsAfter, startDeliveryServer } from '../support/delivery.js';
+import { reviewDraft } from '../../dev/fixtures/packets.js';
+import {
+  createApplicationWithStatus,
+  failAttempts,
+  listNotificationTypes,
+  runJobsAfter,
+  startDeliveryServer,
+} from '../support/delivery.js';
+import { toRequestSender } from '../support/packets.js';
 import { HOUR_MS, MINUTE_MS } from '../support/testServer.js';
 
 const server = await startDeliveryServer();
@@ -89,9 +97,12 @@ test('replaces the failure and its notification when a delivered event arrives l
 });
 
 test('does not apply a late event to a packet that was reviewed afterwards', async () => {
-  const { client, url, readDelivery } = await createApplicationWithStatus(server, 'failed');
+  const { client, applicationId, url, readDelivery } = await createApplicationWithStatus(
+    server,
+    'failed',
+  );
   await client.post(`${url}/return-to-draft`);
-  const packet = (await client.post(`${url}/packet`)).json();
+  const packet = await reviewDraft(toRequestSender(client), applicationId);
   await client.post(`${url}/send`, { packetId: packet.id });
 
   await emitEvent(3, 'delivered');

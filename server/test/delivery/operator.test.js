@@ -4,7 +4,11 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { PAGE_SIZE } from '../../src/database/pagination.js';
 import { createDraft } from '../support/applications.js';
-import { createApplicationWithStatus, deliverQueuedFaxes, sendApplication, startDeliveryServer } from '../support/delivery.js';
+import {
+  createApplicationWithStatus,
+  deliverQueuedFaxes,
+  startDeliveryServer,
+} from '../support/delivery.js';
 
 const server = await startDeliveryServer();
 
@@ -28,8 +32,14 @@ test('lists the faxes with one status, each with its attempt history', async () 
 
   const { items } = (await operator.get('/faxes?status=failed')).json();
 
-  assert.deepEqual(items.map((fax) => fax.applicationId), [applicationId]);
-  assert.deepEqual(items[0].attemptHistory.map(({ status }) => status), Array(4).fill('failed'));
+  assert.deepEqual(
+    items.map((fax) => fax.applicationId),
+    [applicationId],
+  );
+  assert.deepEqual(
+    items[0].attemptHistory.map(({ status }) => status),
+    Array(4).fill('failed'),
+  );
 });
 
 test('shows an operator nothing that identifies the family', async () => {
@@ -44,7 +54,9 @@ test('shows an operator nothing that identifies the family', async () => {
 
 test('pages through faxes that share one update time', async () => {
   const client = await server.createClient();
-  await Promise.all(Array.from({ length: PAGE_SIZE + 1 }, async () => sendApplication(await server.createClient())));
+  await Promise.all(
+    Array.from({ length: PAGE_SIZE + 1 }, () => createApplicationWithStatus(server, 'queued')),
+  );
   await createDraft(client);
   const operator = await server.createClient('operator');
 
@@ -85,7 +97,9 @@ test('the grant command makes an existing account an operator and logs it', asyn
   runGrantCommand('+82 10-0000-0077');
 
   assert.equal((await client.get('/account')).json().role, 'operator');
-  assert.deepEqual(await listOperatorActions(), [{ action: 'grantOperator', targetId: client.account.id }]);
+  assert.deepEqual(await listOperatorActions(), [
+    { action: 'grantOperator', targetId: client.account.id },
+  ]);
 });
 
 test('the grant command refuses a number that has no account', () => {

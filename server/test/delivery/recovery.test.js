@@ -2,7 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { tasks } from '../../src/modules/delivery/jobs.js';
 import { startModule } from '../../src/modules/delivery/startup.js';
-import { createApplicationWithStatus, deleteJobs, runJobsAfter, startDeliveryServer } from '../support/delivery.js';
+import {
+  createApplicationWithStatus,
+  deleteJobs,
+  runJobsAfter,
+  startDeliveryServer,
+} from '../support/delivery.js';
 import { MINUTE_MS } from '../support/testServer.js';
 
 const EVENT_TIMEOUT_MS = 30 * MINUTE_MS;
@@ -41,7 +46,10 @@ test('cancels an unfinished fax job before it retries', async () => {
   await runJobsAfter(server, EVENT_TIMEOUT_MS);
   await runJobsAfter(server, 10 * MINUTE_MS);
 
-  assert.deepEqual(faxSender.listJobs().map(({ status }) => status), ['failed', 'pending']);
+  assert.deepEqual(
+    faxSender.listJobs().map(({ status }) => status),
+    ['failed', 'pending'],
+  );
   assert.deepEqual(await listAttemptStatuses(), ['timedOut', 'pending']);
 });
 

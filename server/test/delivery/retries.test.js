@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { reviewDraft } from '../../dev/fixtures/packets.js';
 import {
   BRANCH_FAX_NUMBER,
   createApplicationWithStatus,
@@ -9,6 +10,7 @@ import {
   runJobsAfter,
   startDeliveryServer,
 } from '../support/delivery.js';
+import { toRequestSender } from '../support/packets.js';
 import { MINUTE_MS } from '../support/testServer.js';
 
 const server = await startDeliveryServer();
@@ -109,10 +111,13 @@ test('never dials a queued application that was cancelled', async () => {
 });
 
 test('sends a cancelled application after a new review', async () => {
-  const { client, url, readDelivery } = await createApplicationWithStatus(server, 'queued');
+  const { client, applicationId, url, readDelivery } = await createApplicationWithStatus(
+    server,
+    'queued',
+  );
   await client.post(`${url}/return-to-draft`);
 
-  const packet = (await client.post(`${url}/packet`)).json();
+  const packet = await reviewDraft(toRequestSender(client), applicationId);
   await client.post(`${url}/send`, { packetId: packet.id });
   await deliverQueuedFaxes(server);
 

@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildApplicationFields } from '../../dev/fixtures/applications.js';
-import { BRANCH_FAX_NUMBER, createApplicationWithStatus, deliverQueuedFaxes, getDelivery, listNotificationTypes, startDeliveryServer } from '../support/delivery.js';
+import {
+  BRANCH_FAX_NUMBER,
+  createApplicationWithStatus,
+  deliverQueuedFaxes,
+  getDelivery,
+  listNotificationTypes,
+  startDeliveryServer,
+} from '../support/delivery.js';
 import { createReviewedApplication, putAttachment } from '../support/packets.js';
 
 const server = await startDeliveryServer();
@@ -65,7 +72,10 @@ test('queues one fax for concurrent send requests', async () => {
   const responses = await Promise.all([postSend(), postSend(), postSend()]);
   await deliverQueuedFaxes(server);
 
-  assert.deepEqual(responses.map(({ statusCode }) => statusCode), [200, 200, 200]);
+  assert.deepEqual(
+    responses.map(({ statusCode }) => statusCode),
+    [200, 200, 200],
+  );
   assert.equal(server.faxSender.listJobs().length, 1);
 });
 
@@ -125,5 +135,8 @@ test("returns 404 for another user's application", async () => {
     otherClient.post(`${url}/return-to-draft`),
   ]);
 
-  assert.deepEqual(responses.map(({ statusCode }) => statusCode), [404, 404, 404, 404]);
+  assert.deepEqual(
+    responses.map(({ statusCode }) => statusCode),
+    [404, 404, 404, 404],
+  );
 });

@@ -8,11 +8,14 @@ import { createApplicationWithStatus, startDeliveryServer } from '../support/del
 const server = await startDeliveryServer();
 
 async function createSentRenewal() {
-  const { client, cardId, url } = await createApplicationWithStatus(server, 'sent', { type: 'renewal' });
+  const { client, cardId, url } = await createApplicationWithStatus(server, 'sent', {
+    type: 'renewal',
+  });
   return {
     client,
     cardId,
-    putDecision: (overrides) => client.put(`${url}/decision`, buildDecisionFields('2027-01-09', overrides)),
+    putDecision: (overrides) =>
+      client.put(`${url}/decision`, buildDecisionFields('2027-01-09', overrides)),
     async readCardGrade() {
       const { grade, gradeExpiry } = (await client.get(`/cards/${cardId}`)).json();
       return { grade, gradeExpiry };

@@ -2,7 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildDecisionFields } from '../../dev/fixtures/delivery.js';
 import { tasks } from '../../src/modules/followUps/jobs.js';
-import { createApplicationWithStatus, listNotificationTypes, startDeliveryServer } from '../support/delivery.js';
+import {
+  createApplicationWithStatus,
+  listNotificationTypes,
+  startDeliveryServer,
+} from '../support/delivery.js';
 import { DAY_MS } from '../support/testServer.js';
 
 const server = await startDeliveryServer();
@@ -104,5 +108,8 @@ test("returns 404 for another user's follow-up", async () => {
     otherClient.put(`${url}/doctor-note`),
   ]);
 
-  assert.deepEqual(responses.map(({ statusCode }) => statusCode), [404, 404, 404, 404]);
+  assert.deepEqual(
+    responses.map(({ statusCode }) => statusCode),
+    [404, 404, 404, 404],
+  );
 });

@@ -1,7 +1,9 @@
 import { beforeEach } from 'node:test';
 import { MAX_FAX_ATTEMPT_COUNT } from '@naranhi/domain';
+import { insertStandInPacket } from '../../dev/fixtures/reviewedDrafts.js';
 import confirmAllBranches from '../../dev/seeds/13-branchConfirmations.js';
 import { tasks } from '../../src/modules/delivery/jobs.js';
+import { createDraft } from './applications.js';
 import { createReviewedApplication, toRequestSender } from './packets.js';
 import { startTestServer } from './testServer.js';
 
@@ -68,10 +70,14 @@ export async function deliverQueuedFaxes(server) {
   await server.faxSender.finishJobs();
 }
 
-/** Returns a new family's `client` and its application with `status`. */
+/** Returns a new family's `client` and its application with `status` and a stand-in packet. */
 export async function createApplicationWithStatus(server, status, overrides) {
   const client = await server.createClient();
-  const { applicationId, cardId } = await sendApplication(client, overrides);
+  const { id: applicationId, cardId } = await createDraft(client, overrides);
+  const url = `/applications/${applicationId}`;
+  const packetId = await insertStandInPacket(server, applicationId);
+  await toRequestSender(client)('POST', `${url}/send`, { packetId });
+
   if (status === 'sending') await server.runJobs();
   if (status === 'sent') await deliverQueuedFaxes(server);
   if (status === 'failed') await failAttempts(server, MAX_FAX_ATTEMPT_COUNT);
@@ -80,7 +86,7 @@ export async function createApplicationWithStatus(server, status, overrides) {
     client,
     applicationId,
     cardId,
-    url: `/applications/${applicationId}`,
+    url,
     readDelivery: () => getDelivery(client, applicationId),
   };
 }

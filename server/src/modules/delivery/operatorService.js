@@ -15,8 +15,11 @@ export async function listFaxes({ database, config }, { status, cursor }) {
   const attempts = await listAttempts(database, applicationIds);
 
   const items = page.items.map((delivery) => {
-    const history = attempts.filter(({ applicationId }) => applicationId === delivery.applicationId);
-    const isRetryable = delivery.status === 'failed' && !delivery.isErased && !delivery.isCardDeleted;
+    const history = attempts.filter(
+      ({ applicationId }) => applicationId === delivery.applicationId,
+    );
+    const isRetryable =
+      delivery.status === 'failed' && !delivery.isErased && !delivery.isCardDeleted;
     return { ...describeDelivery(config, delivery, history), isRetryable };
   });
   return { ...page, items };

@@ -13,20 +13,32 @@ export default async function registerDeliveryRoutes(app) {
     getDelivery(dependencies, getApplicationKey(request)),
   );
 
-  app.post('/applications/:id/send', buildFamilyOptions(schemas.sendApplication), async (request) => {
-    await sendApplication(dependencies, getApplicationKey(request), request.body.packetId);
-    return getDelivery(dependencies, getApplicationKey(request));
-  });
+  app.post(
+    '/applications/:id/send',
+    buildFamilyOptions(schemas.sendApplication),
+    async (request) => {
+      await sendApplication(dependencies, getApplicationKey(request), request.body.packetId);
+      return getDelivery(dependencies, getApplicationKey(request));
+    },
+  );
 
-  app.post('/applications/:id/retry', buildFamilyOptions(schemas.retryDelivery), async (request) => {
-    await retryDelivery(dependencies, getApplicationKey(request));
-    return getDelivery(dependencies, getApplicationKey(request));
-  });
+  app.post(
+    '/applications/:id/retry',
+    buildFamilyOptions(schemas.retryDelivery),
+    async (request) => {
+      await retryDelivery(dependencies, getApplicationKey(request));
+      return getDelivery(dependencies, getApplicationKey(request));
+    },
+  );
 
-  app.post('/applications/:id/return-to-draft', buildFamilyOptions(schemas.returnToDraft), async (request) => {
-    await returnToDraft(dependencies, getApplicationKey(request));
-    return getDelivery(dependencies, getApplicationKey(request));
-  });
+  app.post(
+    '/applications/:id/return-to-draft',
+    buildFamilyOptions(schemas.returnToDraft),
+    async (request) => {
+      await returnToDraft(dependencies, getApplicationKey(request));
+      return getDelivery(dependencies, getApplicationKey(request));
+    },
+  );
 
   app.get('/faxes', buildOperatorOptions(schemas.listFaxes), async (request) =>
     listFaxes(dependencies, request.query),

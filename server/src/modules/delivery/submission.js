@@ -40,7 +40,11 @@ export async function submitAttempt(dependencies, attempt) {
     const delivery = await lockDeliveryOfPendingAttempt(transaction, attempt);
     if (delivery && !result) {
       const encryptedPdf = await getEncryptedPdf(transaction, delivery.packetId);
-      result = await sendPdf(dependencies, attempt, dependencies.cipher.decryptBuffer(encryptedPdf));
+      result = await sendPdf(
+        dependencies,
+        attempt,
+        dependencies.cipher.decryptBuffer(encryptedPdf),
+      );
     }
     if (!result?.faxId) return;
 

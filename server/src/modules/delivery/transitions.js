@@ -47,7 +47,12 @@ export async function markSending(dependencies, transaction, delivery) {
   const { config, clock } = dependencies;
   const { branchName, faxNumber } = await findBranchRoute(transaction, delivery.regionCode);
   const sendingDelivery = { ...delivery, status: 'sending', insurerBranch: branchName, faxNumber };
-  await saveUnfinishedDelivery(dependencies, transaction, sendingDelivery, config.faxEventTimeoutMs);
+  await saveUnfinishedDelivery(
+    dependencies,
+    transaction,
+    sendingDelivery,
+    config.faxEventTimeoutMs,
+  );
   return insertAttempt(transaction, { ...sendingDelivery, startedAt: clock.now() });
 }
 

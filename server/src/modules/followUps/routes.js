@@ -11,15 +11,21 @@ export default async function registerFollowUpRoutes(app) {
     getFollowUp(dependencies, getApplicationKey(request)),
   );
 
-  app.patch('/applications/:id/follow-up', { schema: schemas.updateFollowUp, config }, async (request) =>
-    updateFollowUp(dependencies, getApplicationKey(request), request.body),
+  app.patch(
+    '/applications/:id/follow-up',
+    { schema: schemas.updateFollowUp, config },
+    async (request) => updateFollowUp(dependencies, getApplicationKey(request), request.body),
   );
 
-  app.put('/applications/:id/decision', { schema: schemas.recordDecision, config }, async (request) =>
-    recordDecision(dependencies, getApplicationKey(request), request.body),
+  app.put(
+    '/applications/:id/decision',
+    { schema: schemas.recordDecision, config },
+    async (request) => recordDecision(dependencies, getApplicationKey(request), request.body),
   );
 
-  app.put('/applications/:id/doctor-note', { schema: schemas.openDoctorNote, config }, async (request) =>
-    openDoctorNote(dependencies, getApplicationKey(request)),
+  app.put(
+    '/applications/:id/doctor-note',
+    { schema: schemas.openDoctorNote, config },
+    async (request) => openDoctorNote(dependencies, getApplicationKey(request)),
   );
 }
