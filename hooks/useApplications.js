@@ -1,7 +1,13 @@
+import { useMemo } from 'react';
 import { listApplications } from '@/services/applicationService';
 import { useSyncedCollection } from './useSyncedCollection';
 
-/** Returns the account's application summaries, with the drafts that are not yet synced. */
+const compareNewestFirst = (first, second) =>
+  Date.parse(second.createdAt) - Date.parse(first.createdAt);
+
+/** Returns the account's application summaries, newest first, including unsynced drafts. */
 export function useApplications() {
-  return useSyncedCollection('applications', listApplications);
+  const query = useSyncedCollection('applications', listApplications);
+  const data = useMemo(() => query.data && [...query.data].sort(compareNewestFirst), [query.data]);
+  return { ...query, data };
 }

@@ -29,14 +29,26 @@ export function getApplicationTypeError({ type, card, today }) {
   return renewalStatus === 'notOpen' ? 'renewal_not_open' : null;
 }
 
-/** Returns the keys of `FORM_TITLES` to offer for `card`. */
+/** Returns the keys of `FORM_TITLES` that `card` can file on `today`. */
 export function listFormTitles(card, today) {
-  const hasCurrentGrade = !getApplicationTypeError({ type: 'change', card, today });
-  return hasCurrentGrade ? ['renewal', 'gradeChange', 'benefitChange'] : ['first'];
+  const titlesWithGrade = ['renewal', 'gradeChange', 'benefitChange'].filter(
+    (formTitle) => !getApplicationTypeError({ ...FORM_TITLES[formTitle], card, today }),
+  );
+  return titlesWithGrade.length > 0 ? titlesWithGrade : ['first'];
 }
 
-/** Returns `first`, `renewal`, or null when nothing on `card` calls for an application. */
+/** Returns `first`, `renewal` or null. A card does not show whether a change is needed. */
 export function recommendFormTitle(card, today) {
   const [formTitle] = listFormTitles(card, today);
-  return getApplicationTypeError({ ...FORM_TITLES[formTitle], card, today }) ? null : formTitle;
+  return FORM_TITLES[formTitle].type === 'change' ? null : formTitle;
+}
+
+/** Returns another undecided application with the card and form title of `application`, or null. */
+export function findDuplicateApplication(applications, application) {
+  const isDuplicate = (other) =>
+    other.id !== application.id &&
+    other.cardId === application.cardId &&
+    getFormTitle(other) === getFormTitle(application) &&
+    !other.decision;
+  return applications.find(isDuplicate) ?? null;
 }

@@ -16,7 +16,6 @@ export const MAX_RELATIONSHIP_LENGTH = 10;
 export const MAX_CHANGE_REASON_LENGTH = 100;
 /** A draft keeps text that is too long for the form, so that the user can shorten it later. */
 export const MAX_DRAFT_TEXT_LENGTH = 500;
-export const MAX_SIGNATURE_LENGTH = 300_000;
 
 export const EMPTY_SIGNATURES = { applicant: null, agent: null };
 
@@ -85,18 +84,4 @@ export function eraseResidentNumbers(formData) {
 export function getRoutingRegionCode({ applicant }) {
   const actualAddress = applicant.livesAtRegisteredAddress ? null : applicant.actualAddress;
   return (actualAddress ?? applicant.registeredAddress)?.regionCode ?? null;
-}
-
-function isDeepEqual(first, second) {
-  if (!(first instanceof Object && second instanceof Object)) return first === second;
-  return Object.keys({ ...first, ...second }).every((key) => isDeepEqual(first[key], second[key]));
-}
-
-function selectSignedContent({ type, changeType, formData }) {
-  return { type, changeType, ...formData, isApplicantUnableToSign: null };
-}
-
-/** A signature covers the type and every printed field, but not the choice of who signs. */
-export function hasSameSignedContent(firstDraft, secondDraft) {
-  return isDeepEqual(selectSignedContent(firstDraft), selectSignedContent(secondDraft));
 }

@@ -6,16 +6,25 @@ import { createCard } from './cards.js';
 /** On the test clock's start date, this grade expires in 60 days. */
 export const RENEWABLE_GRADE = { grade: '3', gradeExpiry: '2027-03-10' };
 
+/** Returns the response to a PUT of `buildApplicationFields(overrides)`. */
+export function putDraft(client, { id, cardId }, overrides) {
+  return client.put(`/applications/${id}`, buildApplicationFields({ ...overrides, cardId }));
+}
+
+export async function readApplication(client, { id }) {
+  return (await client.get(`/applications/${id}`)).json();
+}
+
 /**
  * Saves a complete, signed draft and returns it as `GET /applications/{id}` does. Without
  * `overrides.cardId`, it first creates a card that can file `overrides.type`.
  */
 export async function createDraft(client, overrides = {}) {
-  const fields = buildApplicationFields(overrides);
-  fields.cardId ??= (await createCard(client, fields.type === 'first' ? {} : RENEWABLE_GRADE)).id;
+  const { type = 'first' } = overrides;
+  const cardId =
+    overrides.cardId ?? (await createCard(client, type === 'first' ? {} : RENEWABLE_GRADE)).id;
 
-  const url = `/applications/${randomUUID()}`;
-  const response = await client.put(url, fields);
+  const response = await putDraft(client, { id: randomUUID(), cardId }, overrides);
   assert.equal(response.statusCode, 200, response.body);
-  return (await client.get(url)).json();
+  return readApplication(client, response.json());
 }

@@ -1,0 +1,4 @@
+import { createRequiredContext } from '@/contexts/createRequiredContext';
+
+/** The value is `{ draft, card, control, setField(fieldName, value) }`. */
+export const [StepContext, useStepContext] = createRequiredContext('StepForm');

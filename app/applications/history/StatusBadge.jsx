@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components';
+
+const TONES = {
+  draft: 'gray',
+  queued: 'amber',
+  sending: 'blue',
+  sent: 'green',
+  failed: 'rose',
+  granted: 'purple',
+  refused: 'gray',
+};
+
+/** Shows the insurer's decision once there is one, and until then the status. */
+export function StatusBadge({ application: { status, decision } }) {
+  const { t } = useTranslation();
+  const state = decision ?? status;
+  return <Badge tone={TONES[state]} label={t(`applications.statuses.${state}`)} />;
+}

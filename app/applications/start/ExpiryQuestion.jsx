@@ -1,0 +1,40 @@
+import { collectFieldErrors, getDateError, parseDate } from '@naranhi/domain';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, DateField, FormField, Heading } from '@/components';
+import { useCardWrites } from '@/hooks/useCards';
+import { useDomainForm } from '@/hooks/useDomainForm';
+
+/** Asks for the grade's expiry date, which decides whether a renewal is open. */
+export function ExpiryQuestion({ card }) {
+  const { t } = useTranslation();
+  const { saveCard } = useCardWrites();
+  const { control, handleSubmit } = useDomainForm({
+    defaultValues: { gradeExpiry: '' },
+    validate: ({ gradeExpiry }) => collectFieldErrors({ gradeExpiry: getDateError(gradeExpiry) }),
+  });
+
+  function saveExpiry({ gradeExpiry }) {
+    saveCard(card.id, { ...card, gradeExpiry: parseDate(gradeExpiry) });
+  }
+
+  return (
+    <Card>
+      <Heading
+        title={t('suggestions.addExpiry.title')}
+        description={t('applications.expiry.description')}
+      />
+      <FormField
+        control={control}
+        name="gradeExpiry"
+        as={DateField}
+        label={t('cards.gradeExpiry')}
+        placeholder={t('common.example', { value: '20280310' })}
+      />
+      <Button
+        variant="secondary"
+        label={t('applications.expiry.save')}
+        onPress={handleSubmit(saveExpiry)}
+      />
+    </Card>
+  );
+}

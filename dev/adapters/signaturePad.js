@@ -1,3 +1,0 @@
-export function createPreviewSignaturePad() {
-  return {};
-}

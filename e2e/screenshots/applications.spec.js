@@ -1,0 +1,136 @@
+import { expect, test } from '@playwright/test';
+import { createCard, createUser } from '../support/api.js';
+import {
+  getButton,
+  getText,
+  navigateTo,
+  openApp,
+  tapButton,
+  tapCheckbox,
+  tapRadio,
+} from '../support/app.js';
+import * as form from '../support/applicationForm.js';
+import { captureQueryStates, captureScreen } from '../support/capture.js';
+
+const GRADE_CHANGE = { type: 'change', changeType: 'grade' };
+const CARDS_BY_START_STATE = {
+  first: {},
+  renewal: form.buildGrade(60),
+  late: form.buildGrade(10),
+  'not-open': form.buildGrade(400),
+  expired: form.buildGrade(-5),
+  'no-expiry': { grade: '3' },
+};
+const STEPS_BEFORE_SIGNATURES = [
+  'filer',
+  'applicant',
+  'address',
+  'agent',
+  'guardian',
+  'mail',
+  'reason',
+  'health',
+  'attachments',
+];
+
+test('application type', async ({ page }) => {
+  const user = await createUser();
+  await openApp(page, user);
+  await navigateTo(page, 'ApplicationStart');
+  await captureScreen(page, 'applications/start-no-card');
+
+  for (const [state, cardOverrides] of Object.entries(CARDS_BY_START_STATE)) {
+    const card = await createCard(user, cardOverrides);
+    await page.evaluate(() => globalThis.preview.queryClient.invalidateQueries());
+    await tapButton(page, 'Back');
+    await navigateTo(page, 'ApplicationStart', { cardId: card.id });
+    await captureScreen(page, `applications/start-${state}`);
+  }
+  await captureQueryStates(page, 'applications/start');
+});
+
+test('application steps', async ({ page }) => {
+  await form.openCompleteDraft(
+    page,
+    { ...GRADE_CHANGE, step: 'filer', signatures: {} },
+    form.buildGrade(400),
+  );
+  for (const step of STEPS_BEFORE_SIGNATURES) {
+    await getButton(page, 'Next').waitFor();
+    await captureScreen(page, `applications/step-${step}`);
+    await tapButton(page, 'Next');
+  }
+
+  await tapButton(page, /^Applicant's signature/);
+  await captureScreen(page, 'applications/pad-empty');
+  await page.locator('canvas').click();
+  await tapButton(page, 'Done');
+  await captureScreen(page, 'applications/pad-dot');
+  await tapButton(page, 'Clear');
+  await form.drawOnPad(page);
+  await tapButton(page, 'Done');
+  await captureScreen(page, 'applications/step-signatures');
+
+  await tapButton(page, 'Close the form');
+  await captureScreen(page, 'applications/exit');
+  await tapButton(page, 'Discard this draft');
+  await captureScreen(page, 'applications/exit-discard');
+});
+
+test('application review and errors', async ({ page }) => {
+  await form.openCompleteDraft(page);
+  await getButton(page, form.PREVIEW_BUTTON_NAME).waitFor();
+  await captureScreen(page, 'applications/review');
+
+  await tapButton(page, /^Applicant/);
+  await form.fillResidentNumber(page, '400316-2999917');
+  await tapButton(page, 'Review');
+  await captureScreen(page, 'applications/invalid-checksum');
+  await tapButton(page, /Oct 5, 2020/);
+  await captureScreen(page, 'applications/invalid-retype');
+  await tapButton(page, 'Back');
+
+  await tapButton(page, /^Address/);
+  await tapCheckbox(page, 'They live at this address');
+  await tapButton(page, 'Review');
+  await captureScreen(page, 'applications/invalid-address');
+  await tapButton(page, 'Back');
+
+  await tapButton(page, /^Guardian/);
+  await tapRadio(page, 'Someone else is the guardian');
+  await tapButton(page, 'Review');
+  await captureScreen(page, 'applications/invalid-guardian');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'applications/review-invalid');
+});
+
+test('application history and record', async ({ page }) => {
+  const user = await createUser();
+  await openApp(page, user);
+  await navigateTo(page, 'ApplicationHistory');
+  await captureScreen(page, 'applications/history-empty');
+
+  const deletedCard = await createCard(user);
+  await form.sendDraft(user, await form.saveDraft(user, deletedCard));
+  await expect.poll(() => form.getNewestApplication(user)).toMatchObject({ status: 'sent' });
+  await user.sendRequest('DELETE', `/cards/${deletedCard.id}`);
+  const card = await createCard(user, form.buildGrade(60));
+  await form.sendDraft(user, await form.saveDraft(user, card, { type: 'renewal' }));
+  await form.saveDraft(user, card, GRADE_CHANGE);
+  await page.evaluate(() => globalThis.preview.queryClient.invalidateQueries());
+  await captureScreen(page, 'applications/history');
+
+  await tapButton(page, /Card deleted/);
+  await getText(page, "A sent application can't be changed.").waitFor();
+  await captureScreen(page, 'applications/record');
+
+  await navigateTo(page, 'CardDetail', { cardId: card.id });
+  await captureScreen(page, 'applications/card-section');
+  await tapButton(page, 'New application');
+  await tapButton(page, 'Start the form');
+  await captureScreen(page, 'applications/start-duplicate');
+  await tapButton(page, 'Close');
+
+  await navigateTo(page, 'ApplicationHistory');
+  await captureQueryStates(page, 'applications/history');
+});
