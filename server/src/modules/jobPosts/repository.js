@@ -9,7 +9,16 @@ const SELECT_JOB_POSTS = `
 
 /** The properties that a center edits, in the order of EDITABLE_COLUMNS. */
 export const EDITABLE_FIELDS = [
-  'title', 'serviceType', 'area', 'pay', 'payUnit', 'hoursPerWeek', 'weekdays', 'startTime', 'endTime', 'description',
+  'title',
+  'serviceType',
+  'area',
+  'pay',
+  'payUnit',
+  'hoursPerWeek',
+  'weekdays',
+  'startTime',
+  'endTime',
+  'description',
 ];
 const EDITABLE_COLUMNS = `title, service_type, area, pay, pay_unit, hours_per_week, weekdays,
   start_time, end_time, description`;

@@ -18,7 +18,10 @@ export async function getJobPost(database, { jobPostId, centerId }) {
 
 export async function listPartnerJobPosts(database, { centerId, status, after }) {
   const posts = await repository.listCenterJobPosts(database, { centerId, status, after });
-  const counts = await countOffersByJobPost(database, posts.map(({ id }) => id));
+  const counts = await countOffersByJobPost(
+    database,
+    posts.map(({ id }) => id),
+  );
   return posts.map((post) => ({ ...post, offerCounts: counts.get(post.id) }));
 }
 

@@ -41,9 +41,17 @@ export default async function registerMatchRoutes(app) {
     cancelMatch(dependencies, { matchId: request.params.id, ownerId: request.user.id }),
   );
 
-  app.post('/matches/:id/accept', allowRoles(['center'], schemas.acceptMatch), createResponseHandler('accepted'));
+  app.post(
+    '/matches/:id/accept',
+    allowRoles(['center'], schemas.acceptMatch),
+    createResponseHandler('accepted'),
+  );
 
-  app.post('/matches/:id/decline', allowRoles(['center'], schemas.declineMatch), createResponseHandler('declined'));
+  app.post(
+    '/matches/:id/decline',
+    allowRoles(['center'], schemas.declineMatch),
+    createResponseHandler('declined'),
+  );
 
   app.get('/partner/matches', allowRoles(['center'], schemas.listRequests), async (request) => {
     const { group, cursor } = request.query;

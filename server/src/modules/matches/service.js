@@ -9,11 +9,7 @@ import { ApiError, assertValid, NotFoundError } from '../../errors.js';
 import { recordConsent } from '../account/repository.js';
 import { notifyCenter } from '../partners/access.js';
 import { lockPartnerCenter } from '../partners/centerRepository.js';
-import {
-  cancelFamilyMatches,
-  expireMatches,
-  notifyMatchOwner,
-} from './lifecycle.js';
+import { cancelFamilyMatches, expireMatches, notifyMatchOwner } from './lifecycle.js';
 import { countOpenMatches, findMatch, hasMatch } from './readRepository.js';
 import { buildCenterView, buildFamilyView } from './views.js';
 import { insertMatch, lockCard, updateMatchResponse } from './writeRepository.js';

@@ -21,7 +21,15 @@ export async function listOffers(database, { viewer, jobPostId, workerId, after 
        AND ($3::uuid IS NULL OR job_post_id = $3) AND ($4::uuid IS NULL OR worker_id = $4)
        AND ($5::timestamptz IS NULL OR (created_at, id) < ($5, $6))
      ORDER BY created_at DESC, id DESC LIMIT $7`,
-    [viewer.centerId, viewer.workerId, jobPostId, workerId, after.createdAt, after.id, PAGE_SIZE + 1],
+    [
+      viewer.centerId,
+      viewer.workerId,
+      jobPostId,
+      workerId,
+      after.createdAt,
+      after.id,
+      PAGE_SIZE + 1,
+    ],
   );
   return rows;
 }

@@ -11,8 +11,14 @@ function discloseResume({ status }, resume) {
 
 /** Adds `jobPost` and `resume` to each of `offers`. */
 export async function buildOfferViews(database, offers) {
-  const posts = await listJobPostsByIds(database, offers.map(({ jobPostId }) => jobPostId));
-  const resumes = await listResumesWithPhone(database, offers.map(({ workerId }) => workerId));
+  const posts = await listJobPostsByIds(
+    database,
+    offers.map(({ jobPostId }) => jobPostId),
+  );
+  const resumes = await listResumesWithPhone(
+    database,
+    offers.map(({ workerId }) => workerId),
+  );
   return offers.map((offer) => {
     const resume = resumes.find(({ workerId }) => workerId === offer.workerId);
     const jobPost = posts.find(({ id }) => id === offer.jobPostId);

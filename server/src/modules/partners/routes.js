@@ -8,7 +8,6 @@ import { savePin, saveProfile } from './profileService.js';
 import { reviewClaim } from './reviewService.js';
 import * as schemas from './schemas.js';
 
-
 export default async function registerPartnerRoutes(app) {
   const { dependencies } = app;
   const { database } = dependencies;
@@ -17,14 +16,21 @@ export default async function registerPartnerRoutes(app) {
     claim: await findUserClaim(database, user.id),
   }));
 
-  app.put('/center-claims/:id', allowRoles(['center'], schemas.submitClaim), async ({ params, user, body }) =>
-    submitClaim(dependencies, { claimId: params.id, userId: user.id, fields: body }),
+  app.put(
+    '/center-claims/:id',
+    allowRoles(['center'], schemas.submitClaim),
+    async ({ params, user, body }) =>
+      submitClaim(dependencies, { claimId: params.id, userId: user.id, fields: body }),
   );
 
-  app.delete('/center-claims/:id', allowRoles(['center'], schemas.withdrawClaim), async (request, reply) => {
-    await withdrawClaim(dependencies, { claimId: request.params.id, userId: request.user.id });
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/center-claims/:id',
+    allowRoles(['center'], schemas.withdrawClaim),
+    async (request, reply) => {
+      await withdrawClaim(dependencies, { claimId: request.params.id, userId: request.user.id });
+      return reply.code(204).send();
+    },
+  );
 
   app.get('/center-claims', allowRoles(['operator'], schemas.listClaims), async ({ query }) => {
     const after = newestFirstPagination.decodeCursor(query.cursor);

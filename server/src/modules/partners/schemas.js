@@ -34,7 +34,10 @@ const centerProperties = {
   address: defineText(MAX_ADDRESS_LENGTH),
   types: defineArray(defineEnum(SERVICE_TYPES), SERVICE_TYPES.length),
 };
-const contactProperties = { contactName: defineText(MAX_NAME_LENGTH), centerPhone: typedValueSchema };
+const contactProperties = {
+  contactName: defineText(MAX_NAME_LENGTH),
+  centerPhone: typedValueSchema,
+};
 const promotionProperties = {
   introduction: allowNull(defineText(limits.introductionLength)),
   highlights: defineArray(defineText(limits.highlightLength), limits.highlightCount),
@@ -81,7 +84,8 @@ export const getOwnClaim = {
 
 export const submitClaim = {
   operationId: 'submitCenterClaim',
-  description: 'Claims the listed center `centerId`. Without it, the other fields register a center.',
+  description:
+    'Claims the listed center `centerId`. Without it, the other fields register a center.',
   params: idParamsSchema,
   body: defineObject(contactProperties, {
     centerId: uuidSchema,

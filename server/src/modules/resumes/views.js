@@ -8,5 +8,9 @@ export function buildFullResume(resume) {
 
 /** For every other partner center. */
 export function buildMaskedResume(resume) {
-  return buildFullResume({ ...resume, licenceNo: maskLicenceNo(resume.licenceNo), phone: undefined });
+  return buildFullResume({
+    ...resume,
+    licenceNo: maskLicenceNo(resume.licenceNo),
+    phone: undefined,
+  });
 }

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Screen } from '@/components';
+import { useCards, useSelectedCard } from '@/hooks/useCards';
+import { useCenter } from '../consoles/useCenter';
+import { RecordScreen } from '../consoles';
+import { MatchRequestForm } from './MatchRequestForm';
+
+export function MatchRequestScreen({ navigation, route }) {
+  const { centerId, cardId } = route.params;
+  const { t } = useTranslation();
+  const centerQuery = useCenter(centerId);
+  const cardsQuery = useCards();
+  const { card: selectedCard } = useSelectedCard();
+  const title = t('matches.requestTitle');
+
+  const pendingQuery = [centerQuery, cardsQuery].find(({ data }) => !data);
+  if (pendingQuery) return <RecordScreen title={title} query={pendingQuery} />;
+
+  if (cardsQuery.data.length === 0) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          illustration="family"
+          title={t('matches.noCardTitle')}
+          description={t('matches.noCardDescription')}
+          action={{
+            icon: 'add',
+            label: t('cards.add'),
+            onPress: () => navigation.navigate('CardEditor'),
+          }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <MatchRequestForm
+      center={centerQuery.data}
+      cards={cardsQuery.data}
+      initialCardId={cardId ?? selectedCard.id}
+    />
+  );
+}

@@ -1,0 +1,152 @@
+import { test } from '@playwright/test';
+import { createUser } from '../support/api.js';
+import {
+  getButton,
+  getInput,
+  getText,
+  navigateTo,
+  openApp,
+  tapButton,
+  tapCheckbox,
+  tapRadio,
+  tapTab,
+} from '../support/app.js';
+import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { createOffer, createPartner, createWorker } from '../support/consoles.js';
+
+const NIGHT_POST = {
+  title: '요양원 야간 전담',
+  serviceType: 'nursingHome',
+  pay: 2_500_000,
+  payUnit: 'monthly',
+  weekdays: ['tue', 'thu', 'sat'],
+  startTime: '21:00',
+  endTime: '09:00',
+  hoursPerWeek: 30,
+};
+
+/** Returns a partner and a worker with one accepted and one unanswered offer. */
+async function createOfferHistory() {
+  const partner = await createPartner();
+  const worker = await createWorker();
+  const acceptedOffer = await createOffer(partner, worker, NIGHT_POST);
+  await worker.sendRequest('POST', `/offers/${acceptedOffer.id}/accept`);
+  return { partner, worker, sentOffer: await createOffer(partner, worker) };
+}
+
+test('job post editor', async ({ page }) => {
+  await openApp(page, await createPartner());
+  await tapTab(page, 'Jobs');
+  await getText(page, 'No open posts').waitFor();
+  await captureScreen(page, 'job-posts/empty');
+
+  await tapButton(page, 'Post a job');
+  await getInput(page, 'Start time').fill('0900');
+  await getInput(page, 'Title').focus();
+  await captureScreen(page, 'job-posts/editor');
+
+  await getInput(page, 'Pay in won').fill('230만원');
+  await tapButton(page, 'Publish');
+  await captureScreen(page, 'job-posts/editor-invalid');
+});
+
+test("a center's posts and offers", async ({ page }) => {
+  await openApp(page, (await createOfferHistory()).partner);
+  await tapTab(page, 'Jobs');
+  await getButton(page, /Awaiting reply/).waitFor();
+  await captureScreen(page, 'job-posts/list');
+
+  await tapButton(page, /Awaiting reply/);
+  await captureScreen(page, 'job-posts/detail');
+
+  await tapButton(page, 'Back');
+  await tapRadio(page, 'Offers sent');
+  await captureScreen(page, 'job-posts/offers');
+
+  await tapButton(page, /Awaiting reply/);
+  await captureScreen(page, 'job-posts/offer-sent');
+
+  await tapButton(page, 'Back');
+  await tapButton(page, /Accepted/);
+  await captureScreen(page, 'job-posts/offer-accepted');
+});
+
+test('worker search', async ({ page }) => {
+  const { partner, worker } = await createOfferHistory();
+  await openApp(page, partner);
+  await tapTab(page, 'Workers');
+  await getButton(page, /이정숙/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'workers/list');
+
+  await navigateTo(page, 'WorkerDetail', { resumeId: worker.resume.id });
+  await getButton(page, /Awaiting reply/).waitFor();
+  await captureScreen(page, 'workers/detail');
+
+  await tapButton(page, 'Send an offer');
+  await captureScreen(page, 'workers/new-offer');
+});
+
+test('résumé editor', async ({ page }) => {
+  await openApp(page, await createUser('worker'));
+  await getButton(page, 'Write my résumé').waitFor();
+  await captureScreen(page, 'jobs/list-without-resume');
+  await tapTab(page, 'Offers');
+  await captureScreen(page, 'jobs/offers-empty');
+  await tapTab(page, 'Résumé');
+  await captureScreen(page, 'resume/empty');
+
+  await tapButton(page, 'Write my résumé');
+  await getInput(page, 'Name').fill('이정숙');
+  await captureScreen(page, 'resume/step-1');
+
+  await getInput(page, 'Licence number').fill('2015-0012345');
+  await tapButton(page, 'Next');
+  await tapButton(page, 'Add an area');
+  await captureScreen(page, 'resume/provinces');
+  await tapRadio(page, '전북특별자치도');
+  await captureScreen(page, 'resume/districts');
+  await tapRadio(page, '전주시 완산구');
+  await captureScreen(page, 'resume/step-2');
+
+  await tapButton(page, 'Next');
+  await tapCheckbox(page, 'Home care');
+  await captureScreen(page, 'resume/step-3');
+  await tapButton(page, 'Next');
+  await captureScreen(page, 'resume/step-4');
+  await tapButton(page, 'Next');
+  await captureScreen(page, 'resume/step-5');
+});
+
+test("a care worker's jobs, offers and résumé", async ({ page }) => {
+  const { partner, worker, sentOffer } = await createOfferHistory();
+  await openApp(page, worker);
+  await getButton(page, /₩/).first().waitFor();
+  await captureScreen(page, 'jobs/list');
+
+  await getButton(page, /₩/).first().click();
+  await captureScreen(page, 'jobs/detail');
+
+  await tapButton(page, 'Back');
+  await tapTab(page, 'Résumé');
+  await captureScreen(page, 'resume/overview');
+  await tapTab(page, 'Offers');
+  await captureScreen(page, 'jobs/offers');
+
+  await tapButton(page, /Accepted/);
+  await captureScreen(page, 'jobs/offer-accepted');
+
+  await tapButton(page, 'Back');
+  await tapButton(page, /Please reply/);
+  await captureScreen(page, 'jobs/offer-sent');
+  await tapButton(page, 'Accept');
+  await captureScreen(page, 'jobs/offer-accept');
+
+  await partner.sendRequest('POST', `/offers/${sentOffer.id}/withdraw`);
+  await tapButton(page, 'Accept offer');
+  await getText(page, 'This offer was withdrawn').waitFor();
+  await captureScreen(page, 'jobs/offer-withdrawn');
+  await tapButton(page, 'Back');
+  await captureQueryStates(page, 'jobs/offers');
+});

@@ -1,0 +1,82 @@
+import { test } from '@playwright/test';
+import { buildProfileFields } from '../../server/dev/fixtures/matches.js';
+import { createUser } from '../support/api.js';
+import {
+  getButton,
+  getInput,
+  getText,
+  openApp,
+  tapButton,
+  tapRadio,
+  tapTab,
+} from '../support/app.js';
+import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { createClaimant, createPartner, reviewClaim } from '../support/consoles.js';
+
+test('claiming a center', async ({ page }) => {
+  await openApp(page, await createUser('center'));
+  await getButton(page, 'Find my center').waitFor();
+  await captureScreen(page, 'claims/invitation');
+
+  await tapButton(page, 'Find my center');
+  await captureScreen(page, 'claims/search-empty');
+
+  await getInput(page, 'Center name').fill('햇살');
+  await getButton(page, /^햇살/).first().waitFor();
+  await captureScreen(page, 'claims/search');
+
+  await getButton(page, /^햇살/).first().click();
+  await captureScreen(page, 'claims/form');
+
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Register a new center');
+  await captureScreen(page, 'claims/registration');
+});
+
+const CLAIM_STATES = [
+  { label: 'Pending', createAccount: createClaimant },
+  { label: 'Rejected', createAccount: createClaimant, review: ['reject', 'unverified'] },
+  { label: 'Revoked', createAccount: createPartner, review: ['revoke', 'centerRequest'] },
+];
+
+for (const { label, createAccount, review } of CLAIM_STATES) {
+  test(`${label} claim`, async ({ page }) => {
+    const user = await createAccount();
+    if (review) await reviewClaim(user, ...review);
+    await openApp(page, user);
+    await getText(page, label).waitFor();
+    await captureScreen(page, `claims/${label.toLowerCase()}`);
+  });
+}
+
+test('center profile', async ({ page }) => {
+  const partner = await createPartner();
+  await partner.sendRequest('PUT', '/partner/profile', buildProfileFields());
+  await openApp(page, partner);
+  await tapTab(page, 'Profile');
+  await getButton(page, 'Edit profile').waitFor();
+  await captureScreen(page, 'partners/profile');
+
+  await tapButton(page, 'Edit profile');
+  await captureScreen(page, 'partners/profile-editor');
+
+  await tapButton(page, 'Back');
+  await tapButton(page, /^Map pin/);
+  await page.getByLabel('Map for placing the pin').click({ position: { x: 200, y: 140 } });
+  await captureScreen(page, 'partners/pin');
+});
+
+test("the operator's partners", async ({ page }) => {
+  await openApp(page, await createUser('operator'));
+  await tapTab(page, 'Partners');
+  await getButton(page, 'Reject').first().waitFor();
+  await captureScreen(page, 'partners/operator-pending');
+
+  await getButton(page, 'Reject').first().click();
+  await captureScreen(page, 'partners/operator-reject');
+
+  await tapButton(page, 'Go back');
+  await tapRadio(page, 'Approved');
+  await captureScreen(page, 'partners/operator-approved');
+  await captureQueryStates(page, 'partners/operator');
+});
