@@ -1,3 +1,32 @@
+import { buildTestResult } from '@naranhi/domain';
+import { listTestResults } from '@/services/testResultService';
+import { useSyncedCollection, useSyncedWrites } from './useSyncedCollection';
+
+const RESOURCE = 'test-results';
+
+export function sortNewestFirst(results) {
+  return [...results].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}
+
+/** `data` is the account's quick and detailed results, newest first. */
 export function useTestResults() {
-  return { data: [] };
+  const query = useSyncedCollection(RESOURCE, listTestResults);
+  return { ...query, data: query.data && sortNewestFirst(query.data) };
+}
+
+/** `data` is undefined while the results load, and null if there is no such result. */
+export function useTestResult(resultId) {
+  const query = useTestResults();
+  return { ...query, data: query.data && (query.data.find(({ id }) => id === resultId) ?? null) };
+}
+
+export function useTestResultWrites() {
+  const { saveItem, deleteItem } = useSyncedWrites(RESOURCE);
+  return {
+    saveResult: (resultId, submission) =>
+      saveItem(resultId, submission, buildTestResult(submission)),
+    deleteResult: deleteItem,
+  };
 }

@@ -18,9 +18,9 @@ export const QUICK_TEST_ITEMS = [
 ].map((id) => ({ id, allowedPoints: [0, 1] }));
 
 export const QUICK_TEST_BANDS = [
-  { id: 'unlikely', maxTotal: 3 },
-  { id: 'grades4To5', maxTotal: 6 },
-  { id: 'grades1To3', maxTotal: 10 },
+  { id: 'unlikely', minTotal: 0, maxTotal: 3 },
+  { id: 'grades4To5', minTotal: 4, maxTotal: 6 },
+  { id: 'grades1To3', minTotal: 7, maxTotal: 10 },
 ];
 
 export function validateQuickTest({ answers }) {

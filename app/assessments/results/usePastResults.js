@@ -1,0 +1,21 @@
+import { useCards } from '@/hooks/useCards';
+import { sortNewestFirst, useTestResults } from '@/hooks/useTestResults';
+import { useVoiceResults } from '@/hooks/useVoiceResults';
+
+/** The query of the test results, with the voice results merged in as kind `voice`. */
+export function usePastResults() {
+  const testQuery = useTestResults();
+  const voiceQuery = useVoiceResults();
+  const voiceResults = (voiceQuery.data ?? []).map((result) => ({ ...result, kind: 'voice' }));
+  const { data: cards } = useCards();
+  // A card that was deleted offline keeps its cached results until the deletion syncs.
+  const isCardDeleted = ({ cardId }) => cardId && cards?.every(({ id }) => id !== cardId);
+  const results = testQuery.data?.concat(voiceResults).filter((result) => !isCardDeleted(result));
+
+  return {
+    ...testQuery,
+    data: results && sortNewestFirst(results),
+    isError: testQuery.isError || voiceQuery.isError,
+    refetch: (options) => Promise.all([testQuery.refetch(options), voiceQuery.refetch(options)]),
+  };
+}
