@@ -25,7 +25,8 @@ function mergeDeep(target, source) {
 
 /** Adds the fields that must stay out of the outbox file: the JSON of the secure item `secureKey`. */
 async function buildRequestBody({ body, secureKey }, secureStore) {
-  const secureJson = secureKey && (await secureStore.getItem(secureKey));
+  // An unreadable item must not block the outbox. The server keeps the values that it has.
+  const secureJson = secureKey && (await secureStore.getItem(secureKey).catch(() => null));
   return secureJson ? mergeDeep(body, JSON.parse(secureJson)) : body;
 }
 
