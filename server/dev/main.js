@@ -38,7 +38,7 @@ const app = buildApp({
     outputDirectory:
       process.env.FAX_OUTPUT_DIRECTORY ?? fileURLToPath(new URL('faxes', import.meta.url)),
     defaultOutcome: process.env.FAX_OUTCOME ?? 'delivered',
-    transmissionMs: 1000,
+    transmissionMs: Number(process.env.FAX_TRANSMISSION_MS ?? 1000),
   }),
   pushSender: createFakePushSender(logger),
   voiceScorer: await createDevVoiceScorer({ config, logger }),
