@@ -16,3 +16,9 @@ CREATE TABLE attachment_pages (
   encrypted_png bytea NOT NULL,
   PRIMARY KEY (attachment_id, page_number)
 );
+
+-- The erasure job finds its applications by these.
+CREATE INDEX applications_unerased_drafts ON applications (updated_at)
+  WHERE erased_at IS NULL AND status = 'draft';
+CREATE INDEX applications_unerased_finished ON applications (finished_at)
+  WHERE erased_at IS NULL AND status IN ('sent', 'failed');

@@ -20,7 +20,7 @@ function useAutomaticSending(upload) {
   useEffect(() => {
     if (!isOnline || upload.status === 'refused') return undefined;
     // A failure is recorded on the upload, which schedules the next attempt.
-    const attemptFlush = () => flushUploads().catch(() => {});
+    const attemptFlush = () => flushUploads(upload.id).catch(() => {});
     const timeoutId = setTimeout(attemptFlush, SEND_DELAYS_MS[upload.status]);
     return () => clearTimeout(timeoutId);
   }, [flushUploads, isOnline, upload]);

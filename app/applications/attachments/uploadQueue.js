@@ -79,9 +79,10 @@ async function sendUpload(session, upload) {
   }
 }
 
-/** Sends the outbox and then each pending upload. Rejects with the first transient failure. */
-export async function flushUploads(session) {
-  const findNextUpload = () => getQueue(session).uploads.find(isUploadPending);
+/** Sends the outbox and the pending uploads, or only `uploadId`. Rejects on a transient failure. */
+export async function flushUploads(session, uploadId) {
+  const isDue = (upload) => isUploadPending(upload) && (!uploadId || upload.id === uploadId);
+  const findNextUpload = () => getQueue(session).uploads.find(isDue);
   for (let upload = findNextUpload(); upload; upload = findNextUpload()) {
     await sendUpload(session, upload);
   }

@@ -63,10 +63,11 @@ export async function deleteAllAttachments(transaction, applicationId) {
   await transaction.query('DELETE FROM attachments WHERE application_id = $1', [applicationId]);
 }
 
-/** Outdates the draft's packet and restarts its retention period. */
+/** Deletes the draft's packet, which holds the previous attachments, and restarts its retention. */
 export async function markDraftChanged(transaction, { applicationId, updatedAt }) {
   await transaction.query(
-    `UPDATE applications
+    `WITH packet AS (DELETE FROM packets WHERE application_id = $1)
+     UPDATE applications
      SET content_revision = content_revision + 1, updated_at = $2, erased_at = NULL WHERE id = $1`,
     [applicationId, updatedAt],
   );

@@ -1,26 +1,19 @@
-import { openBitmap, readBitmap } from './faxPage.js';
+import { estimateBackground } from './background.js';
 
 export const BLACK = 0;
 const WHITE = 255;
 
-// The background is the median over about 20 mm of the page, which is wider than any stroke.
-const BACKGROUND_CELL_SIZE = 8;
-const BACKGROUND_WINDOW_SIZE = 21;
-
-const MAX_INK_TO_BACKGROUND_RATIO = 0.8;
+const MAX_INK_TO_BACKGROUND_RATIO = 0.76;
 const PAPER_PERCENTILE = 0.95;
-
-async function estimateBackground(bitmap) {
-  const countCells = (length) =>
-    Math.max(Math.round(length / BACKGROUND_CELL_SIZE), BACKGROUND_WINDOW_SIZE);
-  const cells = await readBitmap(
-    openBitmap(bitmap).resize(countCells(bitmap.width), countCells(bitmap.height), { fit: 'fill' }),
-  );
-  return readBitmap(openBitmap(cells).median(BACKGROUND_WINDOW_SIZE));
-}
+const PAPER_SAMPLE_COUNT = 10_007;
 
 function getPaperLevel({ pixels }) {
-  return Uint8Array.from(pixels).sort()[Math.floor(pixels.length * PAPER_PERCENTILE)];
+  const step = pixels.length / PAPER_SAMPLE_COUNT;
+  const samples = Uint8Array.from(
+    { length: PAPER_SAMPLE_COUNT },
+    (_, index) => pixels[Math.floor(index * step)],
+  );
+  return samples.sort()[Math.floor(PAPER_SAMPLE_COUNT * PAPER_PERCENTILE)];
 }
 
 /**
@@ -29,17 +22,13 @@ function getPaperLevel({ pixels }) {
  * `solidFillRatio` times the brightest paper stays black however wide it is.
  */
 export async function binarizeBitmap(bitmap, { solidFillRatio = 0.2 } = {}) {
-  const { width, height } = bitmap;
-  const backgroundCells = await estimateBackground(bitmap);
-  const solidFillLevel = getPaperLevel(backgroundCells) * solidFillRatio;
-  const { pixels: backgroundLevels } = await readBitmap(
-    openBitmap(backgroundCells).resize(width, height, { fit: 'fill', kernel: 'linear' }),
-  );
+  const background = await estimateBackground(bitmap);
+  const solidFillLevel = getPaperLevel(background) * solidFillRatio;
 
-  const pixels = new Uint8Array(width * height);
+  const pixels = new Uint8Array(bitmap.pixels.length);
   for (let index = 0; index < pixels.length; index += 1) {
-    const inkLevel = backgroundLevels[index] * MAX_INK_TO_BACKGROUND_RATIO;
+    const inkLevel = background.pixels[index] * MAX_INK_TO_BACKGROUND_RATIO;
     pixels[index] = bitmap.pixels[index] < Math.max(inkLevel, solidFillLevel) ? BLACK : WHITE;
   }
-  return { pixels, width, height };
+  return { ...bitmap, pixels };
 }

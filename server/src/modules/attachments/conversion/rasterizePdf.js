@@ -16,6 +16,10 @@ export async function* rasterizePdf(content, pageIndexes) {
       const { data } = await page.render({ ...size, colorSpace: 'Gray', render: 'bitmap' });
       yield { bitmap: { pixels: data, ...size }, hasText };
     }
+  } catch (error) {
+    // A WebAssembly trap can corrupt the instance, which must not fail the next user's file.
+    libraryPromise = null;
+    throw error;
   } finally {
     document.destroy();
   }

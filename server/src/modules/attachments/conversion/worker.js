@@ -10,6 +10,9 @@ import { rasterizePdf } from './rasterizePdf.js';
 const PHOTO_MARGIN = 70;
 const THUMBNAIL_SIZE = 192;
 
+// Restores thin strokes that the lens has blurred. Flat areas (`m1`) hold only noise.
+const SHARPENING = { sigma: 1.5, m1: 0, m2: 1.5 };
+
 // A typeset page has no shadows, so a mid-tone is a fill, which can carry white text.
 const TYPESET_PAGE_OPTIONS = { solidFillRatio: 0.6 };
 
@@ -35,9 +38,10 @@ async function convertPhoto(content) {
     .raw()
     .toBuffer({ resolveWithObject: true });
   const raw = { width: info.width, height: info.height, channels: info.channels };
+  const bitmap = await readBitmap(sharp(data, { raw }).sharpen(SHARPENING));
   return {
     thumbnail: await encodeThumbnail(sharp(data, { raw })),
-    pages: [await convertPage(await readBitmap(sharp(data, { raw })))],
+    pages: [await convertPage(bitmap)],
   };
 }
 

@@ -4,7 +4,7 @@ const VALUE_X = 160;
 const TABLE_Y = 132;
 const FOOTER_Y = 748;
 
-const SUMMARY_STYLE = { rowHeight: 36, labelFontSize: 12, maxFontSize: 14 };
+const SUMMARY_STYLE = { rowHeight: 36, labelFontSize: 12, maxFontSize: 13 };
 const ENLARGED_VALUE_STYLE = { rowHeight: 32, labelFontSize: 10, maxFontSize: 11 };
 
 const FOOTER_LINES = [
@@ -13,35 +13,35 @@ const FOOTER_LINES = [
 ];
 
 /** Draws `rows` of `[label, value]` downward from `startY`, and returns the y below them. */
-function drawRows(page, rows, startY, { rowHeight, labelFontSize, maxFontSize }) {
+function drawRows(canvas, rows, startY, { rowHeight, labelFontSize, maxFontSize }) {
   let y = startY;
   for (const [label, value] of rows) {
     const rowBox = { y: y + 1, height: rowHeight - 2 };
     const labelBox = { ...rowBox, x: LEFT_X, width: VALUE_X - LEFT_X };
     const valueBox = { ...rowBox, x: VALUE_X, width: RIGHT_X - VALUE_X };
-    page.drawFittedText(label, labelBox, { maxFontSize: labelFontSize, weight: 'regular' });
-    page.drawFittedText(value, valueBox, { maxFontSize });
+    canvas.drawFittedText(label, labelBox, { maxFontSize: labelFontSize, weight: 'regular' });
+    canvas.drawFittedText(value, valueBox, { maxFontSize });
     y += rowHeight;
-    page.drawLine([LEFT_X, y], [RIGHT_X, y]);
+    canvas.drawLine([LEFT_X, y], [RIGHT_X, y]);
   }
   return y;
 }
 
 /** `enlargedRows` repeat the values that are too long to be legible in their box on the form. */
-export function drawCoverSheet(page, { summaryRows, enlargedRows }) {
-  page.drawText('팩스 표지', { x: LEFT_X, baselineY: 112, fontSize: 30, weight: 'bold' });
-  page.drawText('나란히 앱에서 보냈습니다', { x: 421, baselineY: 112, fontSize: 11, width: 117 });
-  page.drawLine([LEFT_X, TABLE_Y], [RIGHT_X, TABLE_Y], 2);
-  const summaryEndY = drawRows(page, summaryRows, TABLE_Y, SUMMARY_STYLE);
+export function drawCoverSheet(canvas, { summaryRows, enlargedRows }) {
+  canvas.drawText('팩스 표지', { x: LEFT_X, baselineY: 112, fontSize: 30, weight: 'bold' });
+  canvas.drawText('나란히 앱에서 보냈습니다', { x: 421, baselineY: 112, fontSize: 11, width: 117 });
+  canvas.drawLine([LEFT_X, TABLE_Y], [RIGHT_X, TABLE_Y], 2);
+  const summaryEndY = drawRows(canvas, summaryRows, TABLE_Y, SUMMARY_STYLE);
 
   if (enlargedRows.length > 0) {
     const headingStyle = { x: LEFT_X, baselineY: summaryEndY + 24, fontSize: 11, weight: 'bold' };
-    page.drawText('신청서에 작게 인쇄된 항목', headingStyle);
-    drawRows(page, enlargedRows, summaryEndY + 30, ENLARGED_VALUE_STYLE);
+    canvas.drawText('신청서에 작게 인쇄된 항목', headingStyle);
+    drawRows(canvas, enlargedRows, summaryEndY + 30, ENLARGED_VALUE_STYLE);
   }
 
-  page.drawLine([LEFT_X, FOOTER_Y], [RIGHT_X, FOOTER_Y], 2);
+  canvas.drawLine([LEFT_X, FOOTER_Y], [RIGHT_X, FOOTER_Y], 2);
   FOOTER_LINES.forEach((line, index) => {
-    page.drawText(line, { x: LEFT_X, baselineY: FOOTER_Y + 20 + index * 17, fontSize: 11 });
+    canvas.drawText(line, { x: LEFT_X, baselineY: FOOTER_Y + 20 + index * 17, fontSize: 11 });
   });
 }

@@ -1,3 +1,5 @@
+import { measureText } from './fonts.js';
+
 export const LINE_HEIGHT_RATIO = 1.1;
 const FONT_SIZE_STEP = 0.25;
 
@@ -21,8 +23,8 @@ function wrapTokens(tokens, maxWidth) {
  * Returns the `lines` and the largest `fontSize` up to `maxFontSize` at which `text` fits `box`.
  * Lines break between words, or between characters if that allows a larger size.
  */
-export function fitText(text, { font, box, maxFontSize }) {
-  const measureToken = (token) => ({ text: token, width: font.widthOfTextAtSize(token, 1) });
+export function fitText(text, { weight, box, maxFontSize }) {
+  const measureToken = (token) => ({ text: token, width: measureText(token, weight) });
   const words = text.split(/(?<= )/).map(measureToken);
   const characters = [...text].map(measureToken);
 

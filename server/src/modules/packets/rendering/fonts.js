@@ -1,29 +1,42 @@
 import { readFileSync } from 'node:fs';
 import * as fontkit from 'fontkit';
 
+// Composed Korean text needs no substitution or kerning, which would take most of the render time.
+const FEATURES = { ccmp: false, calt: false, liga: false, locl: false, kern: false, mark: false };
+
 // Noto Sans KR has Hanja, which some names need.
-function readFont(weightName) {
+function loadFont(weightName) {
   const specifier = `@expo-google-fonts/noto-sans-kr/${weightName}/NotoSansKR_${weightName}.ttf`;
-  return readFileSync(new URL(import.meta.resolve(specifier)));
+  const file = readFileSync(new URL(import.meta.resolve(specifier)));
+  return { file, face: fontkit.create(file) };
 }
 
-const fontFiles = {
-  regular: readFont('400Regular'),
-  medium: readFont('500Medium'),
-  bold: readFont('700Bold'),
+const fontsByWeight = {
+  regular: loadFont('400Regular'),
+  medium: loadFont('500Medium'),
+  bold: loadFont('700Bold'),
 };
-const valueFont = fontkit.create(fontFiles.medium);
+
+const toCodePoints = (text) => [...text].map((character) => character.codePointAt(0));
 
 export function isPrintable(text) {
-  return [...text].every((character) => valueFont.hasGlyphForCodePoint(character.codePointAt(0)));
+  const { face } = fontsByWeight.medium;
+  return toCodePoints(text).every((codePoint) => face.hasGlyphForCodePoint(codePoint));
 }
 
-/** Returns `{ regular, medium, bold }`, each subset to the glyphs that `document` uses. */
+/** Returns the width of `text` at font size 1. */
+export function measureText(text, weight) {
+  const { face } = fontsByWeight[weight];
+  const glyphs = toCodePoints(text).map((codePoint) => face.glyphForCodePoint(codePoint));
+  return glyphs.reduce((width, glyph) => width + glyph.advanceWidth, 0) / face.unitsPerEm;
+}
+
+/** Returns a PDF font for each weight, subset to the glyphs that `document` uses. */
 export async function embedFonts(document) {
   document.registerFontkit(fontkit);
   const fonts = {};
-  for (const [weight, fontFile] of Object.entries(fontFiles)) {
-    fonts[weight] = await document.embedFont(fontFile, { subset: true });
+  for (const [weight, { file }] of Object.entries(fontsByWeight)) {
+    fonts[weight] = await document.embedFont(file, { subset: true, features: FEATURES });
   }
   return fonts;
 }

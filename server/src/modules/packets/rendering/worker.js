@@ -1,15 +1,15 @@
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { PageSizes, PDFDocument } from '@cantoo/pdf-lib';
 import { hasFieldErrors } from '@naranhi/domain';
 import { openBitmap } from '../../attachments/conversion/faxPage.js';
 import { rasterizePdf } from '../../attachments/conversion/rasterizePdf.js';
+import { addBlankForm } from './blankForm.js';
+import { createCanvas, PAGE_BOX } from './canvas.js';
 import { buildEnlargedRows, buildSummaryRows } from './coverRows.js';
 import { drawCoverSheet } from './coverSheet.js';
+import { fillFormPage } from './fillForm.js';
 import { embedFonts, isPrintable } from './fonts.js';
-import { drawFormPage } from './formPage.js';
-import { addPage, PAGE_BOX } from './page.js';
+import { FORM_PAGE_LAYOUTS } from './formLayout.js';
 import { convertSignature } from './signatureImage.js';
-
-const FORM_PAGE_NUMBERS = [1, 2];
 
 async function convertSignatures(signatures) {
   const signaturePngs = {};
@@ -43,20 +43,21 @@ export async function renderPacket(content) {
 
   const document = await PDFDocument.create({ updateMetadata: false });
   const fonts = await embedFonts(document);
-  const coverPage = addPage(document, fonts);
+  const addCanvas = () => createCanvas(document.addPage(PageSizes.A4), fonts);
+  const coverCanvas = addCanvas();
 
-  const formPageNumbers = isFollowUp ? [] : FORM_PAGE_NUMBERS;
-  const [firstPageFontSizes = {}] = formPageNumbers.map((pageNumber) =>
-    drawFormPage(addPage(document, fonts), pageNumber, values),
+  const formPages = isFollowUp ? [] : await addBlankForm(document);
+  const [firstPageFontSizes = {}] = formPages.map((page, pageIndex) =>
+    fillFormPage(createCanvas(page, fonts), FORM_PAGE_LAYOUTS[pageIndex], values),
   );
-  for (const { png } of attachmentPages) addPage(document, fonts).drawBilevelPng(png, PAGE_BOX);
+  for (const { png } of attachmentPages) addCanvas().drawBilevelPng(png, PAGE_BOX);
 
   const pageSections = [
     'cover',
-    ...formPageNumbers.map(() => 'form'),
+    ...formPages.map(() => 'form'),
     ...attachmentPages.map(({ kind }) => kind),
   ];
-  drawCoverSheet(coverPage, {
+  drawCoverSheet(coverCanvas, {
     summaryRows: buildSummaryRows(content, pageSections),
     enlargedRows: buildEnlargedRows(formValues.texts, firstPageFontSizes),
   });

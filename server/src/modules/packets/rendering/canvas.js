@@ -8,6 +8,7 @@ import {
 } from '@cantoo/pdf-lib';
 import { embedBilevelPng } from './bilevelImage.js';
 import { fitText, LINE_HEIGHT_RATIO } from './fitText.js';
+import { measureText } from './fonts.js';
 
 const [PAGE_WIDTH, PAGE_HEIGHT] = PageSizes.A4;
 export const PAGE_BOX = { x: 0, y: 0, width: PAGE_WIDTH, height: PAGE_HEIGHT };
@@ -15,18 +16,15 @@ export const PAGE_BOX = { x: 0, y: 0, width: PAGE_WIDTH, height: PAGE_HEIGHT };
 // The center of a Hangul syllable is this fraction of the font size above its baseline.
 const GLYPH_CENTER_RATIO = 0.38;
 
-/** Appends an A4 page to `document`. Its methods take points, measured from the top left. */
-export function addPage(document, fonts) {
-  const page = document.addPage(PageSizes.A4);
-
+/** Returns drawing functions for the A4 `page`. They take points, measured from the top left. */
+export function createCanvas(page, fonts) {
   /** With `width`, the characters are spaced so that the text is exactly that wide. */
   function drawText(text, { x, baselineY, fontSize, weight = 'regular', grayLevel = 0, width }) {
-    const font = fonts[weight];
-    const extraWidth = width ? width - font.widthOfTextAtSize(text, fontSize) : 0;
+    const extraWidth = width ? width - measureText(text, weight) * fontSize : 0;
     page.drawText(text, {
       x,
       y: PAGE_HEIGHT - baselineY,
-      font,
+      font: fonts[weight],
       size: fontSize,
       color: grayscale(grayLevel),
       characterSpacing: extraWidth / Math.max(text.length - 1, 1),
@@ -34,13 +32,13 @@ export function addPage(document, fonts) {
   }
 
   function drawCenteredText(text, { centerX, centerY, fontSize, weight = 'regular' }) {
-    const x = centerX - fonts[weight].widthOfTextAtSize(text, fontSize) / 2;
+    const x = centerX - (measureText(text, weight) * fontSize) / 2;
     drawText(text, { x, baselineY: centerY + fontSize * GLYPH_CENTER_RATIO, fontSize, weight });
   }
 
   /** Draws all of `text` inside `box`, centered vertically. Returns the font size that it took. */
   function drawFittedText(text, box, { maxFontSize, weight = 'medium' }) {
-    const { lines, fontSize } = fitText(text, { font: fonts[weight], box, maxFontSize });
+    const { lines, fontSize } = fitText(text, { weight, box, maxFontSize });
     const lineHeight = fontSize * LINE_HEIGHT_RATIO;
     const firstCenterY = box.y + (box.height - (lines.length - 1) * lineHeight) / 2;
     lines.forEach((line, index) => {
@@ -62,7 +60,7 @@ export function addPage(document, fonts) {
 
   /** Stretches the 1-bit `png` over `box`. */
   function drawBilevelPng(png, box) {
-    const image = embedBilevelPng(document, png);
+    const image = embedBilevelPng(page.doc, png);
     const bottomY = PAGE_HEIGHT - box.y - box.height;
     page.pushOperators(
       pushGraphicsState(),
