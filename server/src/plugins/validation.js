@@ -8,8 +8,14 @@ const MAX_NESTING_DEPTH = 10;
 
 // A JSON body is not coerced, because coercion would turn null into 0 or false.
 const bodyAjv = addFormats(new Ajv({ removeAdditional: true, useDefaults: true }));
+// With strictNumbers, text that is coerced to Infinity would skip `minimum` and `maximum`.
 const urlAjv = addFormats(
-  new Ajv({ removeAdditional: true, useDefaults: true, coerceTypes: 'array' }),
+  new Ajv({
+    removeAdditional: true,
+    useDefaults: true,
+    coerceTypes: 'array',
+    strictNumbers: false,
+  }),
 );
 
 /** Returns a validation function with the rules that apply to a JSON body. */
