@@ -1,11 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ErrorNotice } from '../ErrorNotice';
 import { ListRow } from '../ListRow';
 import { Notice } from '../Notice';
 import { QueryState } from '../states/QueryState';
 
 export function AddressCandidates({ query, getTitle, onSelect }) {
   const { t } = useTranslation();
+  const queryErrorCode = query.error?.fieldErrors?.query;
+  if (queryErrorCode) return <ErrorNotice error={{ code: queryErrorCode }} />;
+
   return (
     <QueryState query={query} skeletonCardCount={1}>
       {({ items }) => (
@@ -19,7 +23,7 @@ export function AddressCandidates({ query, getTitle, onSelect }) {
           )}
           {items.map((candidate) => (
             <ListRow
-              key={`${candidate.regionCode}:${candidate.neighborhood}`}
+              key={`${candidate.address}:${candidate.neighborhood}`}
               icon="location"
               title={getTitle(candidate)}
               description={candidate.neighborhood ? null : t('address.neighborhoodNext')}

@@ -11,6 +11,8 @@ export const CENTER_STAFF_ROLES = [
   'doctor',
   'dentalHygienist',
   'dietitian',
+  'manager',
+  'other',
 ];
 
 export const MAX_CENTER_QUERY_LENGTH = 60;

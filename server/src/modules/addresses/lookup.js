@@ -1,78 +1,112 @@
-import { formatAddress } from '@naranhi/domain';
-import { matchDistrictPrefix } from './districtPrefixes.js';
-import { districts as allDistricts } from './regions.js';
+import { cleanAddressText } from './addressText.js';
+import { findMentionedNeighborhoods } from './neighborhoodNames.js';
+import { listReadings, listRoadNames } from './readings.js';
+import { findDistrict } from './regions.js';
+import { findRoadsByFragment, findRoadsByNames } from './repository.js';
 
-const LEADING_NOISE_PATTERN =
-  /^(대한민국\s*)?([([]?(우편번호|우)?[):\s]*(\d{5}|\d{3}-\d{3})[)\]]?\s*)?/;
-const WORD_SEPARATOR_PATTERN = /[\s,()]+/;
+/**
+ * @typedef {object} AddressMatch
+ * @property {object} district
+ * @property {object[]} neighborhoods Those that the address can be in; one if it is determined.
+ * @property {string} streetLine
+ */
 
-function parseQuery(query) {
-  const tokens = query.replace(LEADING_NOISE_PATTERN, '').split(/\s+/).filter(Boolean);
-  const prefixMatch = matchDistrictPrefix(tokens);
-  return {
-    hasDistrictName: prefixMatch !== null,
-    districts: prefixMatch?.districts ?? allDistricts,
-    tokens: prefixMatch?.remainingTokens ?? tokens,
-  };
+/** Returns the `items` that satisfy `predicate`, or all `items` if none does. */
+function preferItems(items, predicate) {
+  const preferredItems = items.filter(predicate);
+  return preferredItems.length > 0 ? preferredItems : items;
 }
 
-/** Reduces `역삼1동`, `효자동2가` and `역삼동735` to `역삼동` or `효자동`. */
-function removeNumbering(name) {
-  return name.replace(/제?[\d.·]+동$/, '동').replace(/(?<=[읍면동])\d.*$/, '');
+function isOnRoad(neighborhood, road) {
+  return (
+    road.regionCode === neighborhood.regionCode &&
+    road.neighborhoodNames.includes(neighborhood.name)
+  );
 }
 
-const baseNamesByName = new Map(
-  allDistricts.flatMap(({ neighborhoods }) =>
-    neighborhoods.map(({ name }) => [name, removeNumbering(name)]),
-  ),
-);
+function buildRoadMatch(road, streetLine) {
+  const district = findDistrict(road.regionCode);
+  const neighborhoods = preferItems(district.neighborhoods, (item) => isOnRoad(item, road));
+  return { district, neighborhoods, streetLine };
+}
 
-/** Tries an exact name, then a name without its numbering, then a fragment typed alone. */
-function findNeighborhoodMatches({ districts, tokens }) {
-  const words = tokens.join(' ').split(WORD_SEPARATOR_PATTERN).filter(Boolean);
-  const baseWords = words.map(removeNumbering);
-  const wordFinders = [
-    (name) => words[words.indexOf(name)],
-    (name) => words[baseWords.indexOf(baseNamesByName.get(name))],
-    (name) => (words.length === 1 && name.startsWith(words[0]) ? words[0] : undefined),
-  ];
+/** Returns the road with the longest name that starts the street line, in each district that has it. */
+function selectRoads({ districts, streetLine }, knownRoads) {
+  const roads = knownRoads.filter((road) => districts.includes(findDistrict(road.regionCode)));
+  return (
+    listRoadNames(streetLine)
+      .map((name) => roads.filter((road) => road.compactName === name))
+      .find((namedRoads) => namedRoads.length > 0) ?? []
+  );
+}
 
-  for (const findWord of wordFinders) {
-    const matches = districts.flatMap((district) =>
-      district.neighborhoods
-        .filter(({ name }) => findWord(name))
-        .map((neighborhood) => ({ district, neighborhood, word: findWord(neighborhood.name) })),
-    );
-    if (matches.length > 0) return matches;
+function listMatches(reading, roads) {
+  const { streetLine } = reading;
+  const hasRoad = roads.length > 0;
+  if (reading.requiresRoad && !hasRoad) return [];
+
+  const districts = hasRoad
+    ? roads.map((road) => findDistrict(road.regionCode))
+    : reading.districts;
+  const namedNeighborhoods =
+    reading.neighborhoods?.filter(({ regionCode }) =>
+      districts.includes(findDistrict(regionCode)),
+    ) ?? findMentionedNeighborhoods(streetLine, districts);
+
+  if (namedNeighborhoods.length > 0) {
+    return preferItems(namedNeighborhoods, (item) =>
+      roads.some((road) => isOnRoad(item, road)),
+    ).map((item) => ({
+      district: findDistrict(item.regionCode),
+      neighborhoods: [item],
+      streetLine,
+    }));
   }
-  return [];
+  if (hasRoad) return roads.map((road) => buildRoadMatch(road, streetLine));
+  if (reading.matchedLength === 0) return [];
+  return districts.map((district) => ({
+    district,
+    neighborhoods: district.neighborhoods,
+    streetLine,
+  }));
 }
 
-function buildCandidate({ district, neighborhood, word }, tokens) {
-  const isNeighborhoodFirst = tokens[0] === word && !/\d$/.test(word);
-  const parts = {
-    province: district.province,
-    district: district.name,
-    neighborhood: neighborhood?.name ?? null,
-    streetLine: tokens.slice(isNeighborhoodFirst ? 1 : 0).join(' '),
+function resolveReading(reading, knownRoads) {
+  const roads = selectRoads(reading, knownRoads);
+  return {
+    reading,
+    matches: listMatches(reading, roads),
+    matchedLength: reading.matchedLength + (roads[0]?.compactName.length ?? 0),
+    wordCutCount: reading.wordCutCount,
   };
-  const { lat, lng } = neighborhood ?? district;
-  return { ...parts, address: formatAddress(parts), regionCode: district.regionCode, lat, lng };
 }
 
-/** Returns every reading of `query`. `neighborhood` is null when only the district is known. */
-export function searchAddresses(query) {
-  const parsedQuery = parseQuery(query);
-  const matches = findNeighborhoodMatches(parsedQuery);
-  if (matches.length > 0) return matches.map((match) => buildCandidate(match, parsedQuery.tokens));
-  if (!parsedQuery.hasDistrictName) return [];
-  return parsedQuery.districts.map((district) => buildCandidate({ district }, parsedQuery.tokens));
+/** The better result explains more of the text; among equals, it cuts fewer words. */
+function compareResults(first, second) {
+  return second.matchedLength - first.matchedLength || first.wordCutCount - second.wordCutCount;
 }
 
-/** Returns `query` completed with each neighborhood of `district`. */
-export function listNeighborhoodChoices(query, district) {
-  const { tokens } = parseQuery(query);
-  return district.neighborhoods
-    .toSorted((first, second) => first.name.localeCompare(second.name, 'ko'))
-    .map((neighborhood) => buildCandidate({ district, neighborhood }, tokens));
+/** Completes a street line such as `테헤란` to the roads whose name starts with it. */
+async function completeRoadName(database, { districts, neighborhoods, streetLine }) {
+  if (neighborhoods || !/^[가-힣]+[^\s\d로길]$/.test(streetLine)) return [];
+  const regionCodes = districts.map(({ regionCode }) => regionCode);
+  const roads = await findRoadsByFragment(database, { fragment: streetLine, regionCodes });
+  return roads.map((road) => buildRoadMatch(road, road.name));
+}
+
+/** @returns {Promise<AddressMatch[]>} The matches of every reading of `query` that ties for best. */
+export async function matchAddress(database, query) {
+  const readings = listReadings(cleanAddressText(query));
+  const roadNames = readings.flatMap(({ streetLine }) => listRoadNames(streetLine));
+  const knownRoads = await findRoadsByNames(database, roadNames);
+  const results = readings
+    .map((reading) => resolveReading(reading, knownRoads))
+    .filter(({ reading, matches }) => matches.length > 0 || reading.matchedLength === 0)
+    .sort(compareResults);
+
+  const completions = await completeRoadName(database, results[0].reading);
+  if (completions.length > 0) return completions;
+  return results
+    .filter((result) => compareResults(result, results[0]) === 0)
+    .flatMap(({ matches }) => matches);
 }

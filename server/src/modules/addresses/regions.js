@@ -1,7 +1,5 @@
 import { readBundledCsv } from '../../bundledData.js';
 
-const METERS_PER_DEGREE = 111_195;
-
 export const districts = readBundledCsv('districts.csv').map((row) => ({
   regionCode: row.region_code,
   province: row.province_name,
@@ -17,7 +15,12 @@ export const districts = readBundledCsv('districts.csv').map((row) => ({
 const districtsByRegionCode = new Map(districts.map((district) => [district.regionCode, district]));
 
 for (const row of readBundledCsv('neighborhoods.csv')) {
-  const neighborhood = { name: row.name, lat: Number(row.lat), lng: Number(row.lng) };
+  const neighborhood = {
+    regionCode: row.region_code,
+    name: row.name,
+    lat: Number(row.lat),
+    lng: Number(row.lng),
+  };
   districtsByRegionCode.get(row.region_code).neighborhoods.push(neighborhood);
 }
 
@@ -31,9 +34,13 @@ export function formatArea({ regionCode, neighborhood }) {
   return [district.name || district.province, neighborhood].filter(Boolean).join(' ');
 }
 
-/** Equirectangular approximation, which is adequate within one district. */
-export function estimateDistanceMeters(origin, destination) {
-  const longitudeScale = Math.cos((origin.lat * Math.PI) / 180);
-  const longitudeDifference = (origin.lng - destination.lng) * longitudeScale;
-  return Math.hypot(origin.lat - destination.lat, longitudeDifference) * METERS_PER_DEGREE;
+function calculateMean(values) {
+  return values.reduce((sum, value) => sum + value) / values.length;
+}
+
+export function calculateCentroid(points) {
+  return {
+    lat: calculateMean(points.map(({ lat }) => lat)),
+    lng: calculateMean(points.map(({ lng }) => lng)),
+  };
 }

@@ -1,13 +1,13 @@
 import { NotFoundError } from '../../errors.js';
-import { listNeighborhoodChoices, searchAddresses } from './lookup.js';
 import { districts, findDistrict } from './regions.js';
 import * as schemas from './schemas.js';
-
-const MAX_CANDIDATE_COUNT = 50;
+import { listNeighborhoodChoices, searchAddresses } from './service.js';
 
 export default async function registerAddressRoutes(app) {
+  const { database } = app.dependencies;
+
   app.get('/addresses', { schema: schemas.searchAddresses }, async (request) => ({
-    items: searchAddresses(request.query.query).slice(0, MAX_CANDIDATE_COUNT),
+    items: await searchAddresses(database, request.query.query),
     nextCursor: null,
   }));
 
@@ -26,7 +26,8 @@ export default async function registerAddressRoutes(app) {
     async (request) => {
       const district = findDistrict(request.params.regionCode);
       if (!district) throw new NotFoundError('District');
-      return { items: listNeighborhoodChoices(request.query.query, district), nextCursor: null };
+      const items = await listNeighborhoodChoices(database, request.query.query, district);
+      return { items, nextCursor: null };
     },
   );
 }

@@ -19,7 +19,7 @@ const addressCandidateSchema = defineObject({
   ...districtProperties,
   neighborhood: allowNull(defineText(20)),
   streetLine: defineText(MAX_ADDRESS_LENGTH),
-  address: defineText(2 * MAX_ADDRESS_LENGTH),
+  address: defineText(MAX_ADDRESS_LENGTH),
   lat: latitudeSchema,
   lng: longitudeSchema,
 });
@@ -37,8 +37,8 @@ export const listDistricts = {
 
 export const listNeighborhoods = {
   operationId: 'listNeighborhoods',
-  description: 'Completes the address in `query` with each neighborhood of the district.',
+  description: 'Completes the address in `query` with each neighborhood that it can be in.',
   params: defineObject({ regionCode: regionCodeSchema }),
-  querystring: defineObject({}, { query: { ...defineText(2 * MAX_ADDRESS_LENGTH), default: '' } }),
+  querystring: defineObject({}, { query: { ...defineText(MAX_ADDRESS_LENGTH), default: '' } }),
   response: { 200: defineList(addressCandidateSchema) },
 };

@@ -1,8 +1,6 @@
 import { readBundledCsv } from '../../bundledData.js';
 import { districts, findDistrict } from './regions.js';
 
-const MAX_PREFIX_TOKEN_COUNT = 3;
-
 // Keys are the current and the former official names.
 const SHORT_PROVINCE_NAMES = {
   서울특별시: ['서울', '서울시'],
@@ -25,9 +23,20 @@ const SHORT_PROVINCE_NAMES = {
   제주특별자치도: ['제주', '제주도'],
 };
 
-/** `전주시` gives `전주시` and `전주`. `중구` gives only itself, because `중` names nothing. */
+const INFORMAL_DISTRICT_NAMES = {
+  일산동구: ['일산', '일산구'],
+  일산서구: ['일산', '일산구'],
+  마산합포구: ['마산', '마산시'],
+  마산회원구: ['마산', '마산시'],
+  진해구: ['진해시'],
+};
+
+/** `전주시` is also `전주`. `중구` has no other spelling, because `중` names nothing. */
 function listNameSpellings(name) {
-  return name.length > 2 ? [name, name.slice(0, -1)] : [name];
+  if (name.length <= 2) return [name];
+  const stem = name.slice(0, -1);
+  // Many a city and city district is a former county: 여주군, 청원군.
+  return [name, stem, `${stem}군`, ...(INFORMAL_DISTRICT_NAMES[name] ?? [])];
 }
 
 /** Returns every concatenation of the spellings of `fullName`'s parts; any part can be omitted. */
@@ -62,12 +71,15 @@ function buildPrefixIndex() {
 
 const districtsByPrefix = buildPrefixIndex();
 
-/** Returns the districts that the longest run of leading `tokens` names, or null. */
-export function matchDistrictPrefix(tokens) {
-  const maxTokenCount = Math.min(tokens.length, MAX_PREFIX_TOKEN_COUNT);
-  for (let tokenCount = maxTokenCount; tokenCount > 0; tokenCount -= 1) {
-    const matches = districtsByPrefix.get(tokens.slice(0, tokenCount).join('').replaceAll(',', ''));
-    if (matches) return { districts: [...matches], remainingTokens: tokens.slice(tokenCount) };
-  }
-  return null;
+const allPrefixes = [...districtsByPrefix.keys()];
+
+/** Returns the districts that the compact `name` (`서울강남구`, `전주`, `중구`) can mean. */
+export function findDistrictsByName(name) {
+  return [...(districtsByPrefix.get(name) ?? [])];
+}
+
+/** Returns the districts that have a name starting with the compact `fragment`. */
+export function findDistrictsByFragment(fragment) {
+  const prefixes = allPrefixes.filter((prefix) => prefix.startsWith(fragment));
+  return [...new Set(prefixes.flatMap(findDistrictsByName))];
 }
