@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button, EmptyState } from '@/components';
+import { NO_FILTERS, RADIUS_OPTIONS_KM } from './filters';
+
+export function NoOriginState({ origin }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration="family"
+      title={t('centers.origin.question')}
+      description={t('centers.origin.missing')}
+      action={{
+        icon: 'locate',
+        label: t('centers.origin.locate'),
+        isLoading: origin.isLocating,
+        onPress: origin.locateDevice,
+      }}
+    >
+      <Button
+        variant="secondary"
+        icon="add"
+        label={t('cards.add')}
+        onPress={() => navigation.navigate('CardEditor')}
+      />
+    </EmptyState>
+  );
+}
+
+export function NoResultsState({ radiusKm, onChangeFilters }) {
+  const { t } = useTranslation();
+  const widerRadiusKm = RADIUS_OPTIONS_KM.find((option) => option > radiusKm) ?? null;
+  const widenAction = radiusKm && {
+    label: widerRadiusKm
+      ? t('centers.empty.widen', { radiusKm: widerRadiusKm })
+      : t('centers.empty.removeRadius'),
+    onPress: () => onChangeFilters({ radiusKm: widerRadiusKm }),
+  };
+
+  return (
+    <EmptyState
+      illustration="search"
+      title={t('centers.empty.title')}
+      description={t('centers.empty.description')}
+      action={widenAction}
+    >
+      <Button
+        variant="secondary"
+        label={t('centers.empty.showAll')}
+        onPress={() => onChangeFilters(NO_FILTERS)}
+      />
+    </EmptyState>
+  );
+}
