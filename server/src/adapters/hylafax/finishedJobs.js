@@ -11,12 +11,12 @@ export function getFinalStatus(job) {
 const includesFax = (jobs, faxId) => jobs.some((job) => job.faxId === faxId);
 
 async function deleteUnusedDocuments(session, { finishedJobs, now }) {
-  const fileNames = await session.listDocuments();
+  const paths = await session.listDocuments();
   const activeJobs = await session.listActiveJobs();
-  for (const fileName of fileNames) {
-    const faxId = findFaxId(fileName);
+  for (const path of paths) {
+    const faxId = findFaxId(path);
     const isOrphan = !includesFax(activeJobs, faxId) && getFaxAgeMs(faxId, now) > ORPHAN_AGE_MS;
-    if (isOrphan || includesFax(finishedJobs, faxId)) await session.deleteDocument(fileName);
+    if (isOrphan || includesFax(finishedJobs, faxId)) await session.deleteDocument(path);
   }
 }
 

@@ -35,8 +35,19 @@ function createSession(client, user) {
     return jobs.filter(({ owner, faxId }) => owner === user && faxId);
   }
 
+  /** Returns the paths of our uploads, documents and page images. */
+  async function listDocuments() {
+    await client.send('FILEFMT "%f"');
+    const paths = [];
+    for (const directory of ['tmp', 'docq']) {
+      const fileNames = (await client.list(directory)).filter(findFaxId);
+      paths.push(...fileNames.map((fileName) => `${directory}/${fileName}`));
+    }
+    return paths;
+  }
+
   async function submitJob({ faxId, faxNumber, pdf }) {
-    // hfaxd removes the upload when the session ends, and lists only documents named doc*.
+    // HylaFAX links the upload into docq, where its own documents are named doc*.
     const uploadPath = `/tmp/doc-${faxId}.pdf`;
     await client.uploadFrom(Readable.from([pdf]), uploadPath);
     await client.send('JNEW');
@@ -58,11 +69,8 @@ function createSession(client, user) {
     listFinishedJobs: () => listJobs('doneq'),
     killJob: ({ jobNumber }) => client.send(`JKILL ${jobNumber}`).catch(ignoreCompletedJob),
     deleteJob: ({ jobNumber }) => client.send(`JDELE ${jobNumber}`).catch(ignoreCompletedJob),
-    async listDocuments() {
-      await client.send('FILEFMT "%f"');
-      return (await client.list('docq')).filter(findFaxId);
-    },
-    deleteDocument: (fileName) => client.send(`DELE docq/${fileName}`).catch(ignoreCompletedJob),
+    listDocuments,
+    deleteDocument: (path) => client.send(`DELE ${path}`).catch(ignoreCompletedJob),
   };
 }
 

@@ -1,0 +1,40 @@
+import { test } from '@playwright/test';
+import { createUser } from '../support/api.js';
+import { getButton, openApp, tapTab } from '../support/app.js';
+import { captureScreen } from '../support/capture.js';
+import { crashApp } from '../support/crash.js';
+import { setInitialPushState } from '../support/push.js';
+
+async function openTab(page, { permission, role, tabName }) {
+  await setInitialPushState(page, { permission });
+  await openApp(page, await createUser(role));
+  await tapTab(page, tabName);
+}
+
+for (const permission of ['requestable', 'blocked']) {
+  test(`notification settings, ${permission}`, async ({ page }) => {
+    await openTab(page, { permission, tabName: 'Settings' });
+    await getButton(page, /^(Allow notifications|Open phone settings)$/).evaluate((button) =>
+      button.scrollIntoView({ block: 'center' }),
+    );
+    await captureScreen(page, `system/notifications-${permission}`);
+  });
+}
+
+test('notification settings, turned off', async ({ page }) => {
+  await openTab(page, { permission: 'granted', tabName: 'Settings' });
+  await page.getByRole('switch', { name: 'Push notifications' }).click();
+  await captureScreen(page, 'system/notifications-off');
+});
+
+test('push prompt', async ({ page }) => {
+  await openTab(page, { permission: 'requestable', role: 'worker', tabName: 'Offers' });
+  await getButton(page, 'Not now').waitFor();
+  await captureScreen(page, 'system/push-prompt');
+});
+
+test('crash', async ({ page }) => {
+  await openApp(page, await createUser());
+  await crashApp(page);
+  await captureScreen(page, 'system/crash');
+});
