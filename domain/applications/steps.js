@@ -20,11 +20,11 @@ export function listFormSteps({ type, formData }) {
   return FORM_STEPS.filter((step) => !skippedSteps.includes(step));
 }
 
-/** Returns the step that edits `fieldName`, or `review` for a field that no step edits. */
+/** Returns the step that edits `fieldName`, or null for a field that no step edits. */
 export function getFieldStep(fieldName) {
   const ownsField = (step) =>
     FIELD_PREFIXES_BY_STEP[step].some((prefix) => fieldName.startsWith(prefix));
-  return FORM_STEPS.find(ownsField) ?? 'review';
+  return FORM_STEPS.find(ownsField) ?? null;
 }
 
 export function selectStepErrors(fieldErrors, step) {

@@ -175,5 +175,5 @@ test('every error of an empty form belongs to a step that can correct it', () =>
   const steps = new Set(Object.keys(fieldErrors).map(getFieldStep));
 
   assert.equal(steps.size, 9);
-  assert.equal(steps.has('review'), false);
+  assert.equal(steps.has(null), false);
 });

@@ -20,9 +20,9 @@ export function getLocalDraft(session, draftId) {
   return joinDraft(drafts[draftId], residentNumbers[draftId]);
 }
 
-/** Reads the resident numbers into memory. Returns false if the device lacks either part. */
+/** Reads the resident numbers into memory. Returns false if either part is unreadable. */
 export async function openLocalDraft(session, draftId) {
-  const secureItem = await session.secureStore.getItem(getSecureKey(draftId));
+  const secureItem = await session.secureStore.getItem(getSecureKey(draftId)).catch(() => null);
   if (!secureItem || !getState(session).drafts[draftId]) return false;
   getState(session).setResidentNumbers(draftId, JSON.parse(secureItem).formData);
   return true;

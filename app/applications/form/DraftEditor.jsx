@@ -54,7 +54,7 @@ export function DraftEditor({ draft, card }) {
 
   function openNextStep() {
     const invalidStep = nextStep === 'review' && findFirstInvalidStep(fieldErrors);
-    if (!invalidStep || invalidStep === 'review') openStep(nextStep);
+    if (!invalidStep) openStep(nextStep);
     // The signature step explains why it asks again, so it opens without errors.
     else correctStep(invalidStep, invalidStep === 'signatures' ? {} : fieldErrors);
   }

@@ -2,8 +2,16 @@ import { getSignatureError } from '@naranhi/domain';
 import { useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Chip, ErrorNotice, Heading, QueryPlaceholder, Screen, Text } from '@/components';
-import { ScreenFrame } from '@/components/screen/ScreenFrame';
+import {
+  Button,
+  Chip,
+  ErrorNotice,
+  Heading,
+  QueryPlaceholder,
+  Screen,
+  ScreenFrame,
+  Text,
+} from '@/components';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { useDraft } from '../drafts/useDraft';

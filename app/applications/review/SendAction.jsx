@@ -1,0 +1,63 @@
+import { findFirstInvalidStep } from '@naranhi/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Button, ErrorNotice } from '@/components';
+import { useSendApplication } from '../../delivery/useSendApplication';
+
+/** `mutate()` queues the packet of `packetQuery`, and first repeats that query if it failed. */
+function useSendPacket(applicationId, packetQuery) {
+  const { mutateAsync: sendApplication } = useSendApplication();
+
+  return useMutation({
+    async mutationFn() {
+      const { data: packet } = packetQuery.isSuccess
+        ? packetQuery
+        : await packetQuery.refetch({ throwOnError: true });
+      return sendApplication({ applicationId, packetId: packet.id });
+    },
+    onError(error) {
+      if (error.code === 'packet_outdated') packetQuery.refetch();
+    },
+  });
+}
+
+/** The review's footer. While the draft has `fieldErrors`, Send opens the first invalid step. */
+export function SendAction({ draft, packetQuery, fieldErrors, onCorrect }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const sendPacket = useSendPacket(draft.id, packetQuery);
+  const invalidStep = findFirstInvalidStep(fieldErrors);
+
+  function sendOrCorrect() {
+    const openStatus = () => navigation.replace('ApplicationStatus', { applicationId: draft.id });
+    if (invalidStep) onCorrect(invalidStep, fieldErrors);
+    else sendPacket.mutate(undefined, { onSuccess: openStatus });
+  }
+
+  // The card's grade or expiry date excludes this type, and no step can correct that.
+  if (fieldErrors.type) {
+    return (
+      <>
+        <ErrorNotice error={{ code: fieldErrors.type }} />
+        <Button
+          variant="secondary"
+          label={t('cards.editTitle')}
+          onPress={() => navigation.navigate('CardEditor', { cardId: draft.cardId })}
+        />
+      </>
+    );
+  }
+  // Send replaces the Review button. It is busy at first, so a double tap on Review sends nothing.
+  return (
+    <>
+      <ErrorNotice error={sendPacket.error} />
+      <Button
+        icon="send"
+        label={t('applications.review.send')}
+        isLoading={packetQuery.isFetching || sendPacket.isPending}
+        onPress={sendOrCorrect}
+      />
+    </>
+  );
+}
