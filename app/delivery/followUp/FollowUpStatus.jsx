@@ -9,6 +9,7 @@ import { usePhoneCall } from '@/hooks/usePhoneCall';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { useToday } from '@/hooks/useToday';
 import { getTabRoute } from '../../navigation/tabRoute';
+import { PushPrompt } from '../../push/PushPrompt';
 import { RecordButton, StatusLayout } from '../status/StatusLayout';
 import { Timeline } from '../status/Timeline';
 import { AppealCard } from './AppealCard';
@@ -84,6 +85,7 @@ export function FollowUpStatus({ deliveryQuery }) {
       ) : (
         <QueryPlaceholder query={followUpQuery} skeletonCardCount={2} />
       )}
+      {!followUp?.decision && !isCardDeleted && <PushPrompt reason="application" />}
       {followUp && StepSheet && (
         <StepSheet {...recordProps} onClose={() => setOpenStepName(null)} />
       )}

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Notice } from '@/components';
 import { PacketActions } from '../../applications/packet/PacketActions';
+import { PushPrompt } from '../../push/PushPrompt';
 import { StatusLayout } from './StatusLayout';
 import { Timeline } from './Timeline';
 import { getDraftRoute, useReturnToDraft } from './useReturnToDraft';
@@ -39,6 +40,7 @@ export function FaxStatus({ deliveryQuery }) {
       secondaryButton={status === 'queued' && !isCardDeleted && cancelButton}
     >
       {isInProgress && <Notice icon="notifications-outline" message={t('delivery.leaveHint')} />}
+      {isInProgress && <PushPrompt reason="application" />}
       {isInProgress && !parentId && <Timeline delivery={delivery} />}
       {status !== 'draft' && !isErased && (
         <PacketActions applicationId={applicationId} pageCount={pageCount} />

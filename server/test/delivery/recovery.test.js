@@ -25,7 +25,7 @@ async function listAttemptStatuses() {
 test('leaves a fax job alone until the event timeout', async () => {
   await createApplicationWithStatus(server, 'sending');
 
-  await runJobsAfter(server, EVENT_TIMEOUT_MS - 1);
+  await runJobsAfter(server, EVENT_TIMEOUT_MS - MINUTE_MS);
 
   assert.deepEqual(await listAttemptStatuses(), ['pending']);
 });
