@@ -5,6 +5,7 @@ import { getDelivery } from '@/services/deliveryService';
 import { PERSISTED_QUERY_OPTIONS, queryClient } from '@/services/queryClient';
 
 const POLL_INTERVAL_MS = 2000;
+const UNCONFIRMED_POLL_INTERVAL_MS = 20_000;
 
 const getQueryKey = (applicationId) => ['deliveries', applicationId];
 
@@ -14,13 +15,17 @@ function invalidateDependentQueries() {
   }
 }
 
+function getPollInterval(delivery) {
+  if (!delivery || !isDeliveryInProgress(delivery)) return false;
+  return delivery.confirmationDeadline ? UNCONFIRMED_POLL_INTERVAL_MS : POLL_INTERVAL_MS;
+}
+
 /** Polls until the fax is sent or has failed. */
 export function useDelivery(applicationId) {
   const query = useQuery({
     queryKey: getQueryKey(applicationId),
     queryFn: () => getDelivery(applicationId),
-    refetchInterval: ({ state }) =>
-      state.data && isDeliveryInProgress(state.data) ? POLL_INTERVAL_MS : false,
+    refetchInterval: ({ state }) => getPollInterval(state.data),
     ...PERSISTED_QUERY_OPTIONS,
   });
   const status = query.data?.status;

@@ -19,7 +19,7 @@ const OVERRIDES_BY_STATE = {
   failed: FAILED,
   'failed-unconfirmed': { ...FAILED, failureReason: 'branchUnconfirmed' },
   'failed-unknown': { ...FAILED, failureReason: 'outcomeUnknown' },
-  'failed-erased': { ...FAILED, isErased: true },
+  'failed-erased': { ...FAILED, erasedAt: getFutureTime(0) },
   'read-only': { isCardDeleted: true },
 };
 

@@ -21,7 +21,7 @@ export function buildDelivery(overrides) {
     erasureDate: '2020-02-08',
     hasDoctorNote: false,
     isCardDeleted: false,
-    isErased: false,
+    erasedAt: null,
     ...overrides,
   };
 }

@@ -8,7 +8,7 @@ import { OtherFilingMethods } from './OtherFilingMethods';
 import { RecordButton, StatusLayout } from './StatusLayout';
 import { useReturnToDraft } from './useReturnToDraft';
 
-function useFailureButtons({ applicationId, parentId, isErased, isCardDeleted }) {
+function useFailureButtons({ applicationId, parentId, erasedAt, isCardDeleted }) {
   const { t } = useTranslation();
   const { showError } = useToast();
   const retry = useDeliveryMutation(retryDelivery);
@@ -25,7 +25,7 @@ function useFailureButtons({ applicationId, parentId, isErased, isCardDeleted })
   if (isCardDeleted) {
     return { secondaryButton: !parentId && <RecordButton applicationId={applicationId} /> };
   }
-  if (isErased) return { primaryButton: renderButton(edit, { label: t('delivery.refill') }) };
+  if (erasedAt) return { primaryButton: renderButton(edit, { label: t('delivery.refill') }) };
   return {
     primaryButton: renderButton(retry, { icon: 'refresh', label: t('delivery.retry') }),
     secondaryButton: renderButton(edit, { variant: 'secondary', label: t('delivery.edit') }),
@@ -34,13 +34,13 @@ function useFailureButtons({ applicationId, parentId, isErased, isCardDeleted })
 
 export function FailedStatus({ deliveryQuery }) {
   const delivery = deliveryQuery.data;
-  const { applicationId, pageCount, isErased } = delivery;
+  const { applicationId, pageCount, erasedAt } = delivery;
   const buttons = useFailureButtons(delivery);
 
   return (
     <StatusLayout deliveryQuery={deliveryQuery} {...buttons}>
       <OtherFilingMethods delivery={delivery} />
-      {!isErased && <PacketActions applicationId={applicationId} pageCount={pageCount} />}
+      {!erasedAt && <PacketActions applicationId={applicationId} pageCount={pageCount} />}
     </StatusLayout>
   );
 }

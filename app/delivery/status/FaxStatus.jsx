@@ -16,7 +16,7 @@ export function FaxStatus({ deliveryQuery }) {
   const cancellation = useReturnToDraft();
   const [isConfirming, setIsConfirming] = useState(false);
   const delivery = deliveryQuery.data;
-  const { applicationId, parentId, status, pageCount, isErased, isCardDeleted } = delivery;
+  const { applicationId, parentId, status, pageCount, erasedAt, isCardDeleted } = delivery;
   const isInProgress = isDeliveryInProgress(delivery);
 
   const resumeButton = (
@@ -42,7 +42,7 @@ export function FaxStatus({ deliveryQuery }) {
       {isInProgress && <Notice icon="notifications-outline" message={t('delivery.leaveHint')} />}
       {isInProgress && <PushPrompt reason="application" />}
       {isInProgress && !parentId && <Timeline delivery={delivery} />}
-      {status !== 'draft' && !isErased && (
+      {status !== 'draft' && !erasedAt && (
         <PacketActions applicationId={applicationId} pageCount={pageCount} />
       )}
       <ConfirmSheet

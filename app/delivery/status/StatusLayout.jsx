@@ -2,19 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen, StaleDataNotice } from '@/components';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
-import { formatDate } from '@/locales/format';
 import { queryClient } from '@/services/queryClient';
+import { ErasureNotice } from '../../applications/ErasureNotice';
 import { getDocumentName } from '../deliveryText';
 import { StatusHero } from './StatusHero';
-
-function ErasureNotice({ delivery: { finishedAt, isErased, erasureDate } }) {
-  const { t } = useTranslation();
-  if (!finishedAt) return null;
-  const messageKey = isErased ? 'delivery.erased' : 'delivery.erasureDate';
-  return (
-    <Notice icon="lock-closed-outline" message={t(messageKey, { date: formatDate(erasureDate) })} />
-  );
-}
 
 export function RecordButton({ applicationId }) {
   const { t } = useTranslation();
@@ -64,7 +55,7 @@ export function StatusLayout({
       <StatusHero delivery={delivery} followUp={followUp} />
       {children}
       {isStacked && secondaryButton}
-      <ErasureNotice delivery={delivery} />
+      <ErasureNotice application={delivery} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { createDraft } from '../support/applications.js';
 import {
   createApplicationWithStatus,
   deliverQueuedFaxes,
+  eraseFinishedApplications,
   startDeliveryServer,
 } from '../support/delivery.js';
 
@@ -76,6 +77,16 @@ test('retries a failed fax and logs the action', async () => {
 
   assert.equal((await readDelivery()).status, 'sent');
   assert.deepEqual(await listOperatorActions(), [{ action: 'retryFax', targetId: applicationId }]);
+});
+
+test('marks a failed fax as retryable until it is erased', async () => {
+  await createApplicationWithStatus(server, 'failed');
+  const operator = await server.createClient('operator');
+  const readIsRetryable = async () => (await operator.get('/faxes')).json().items[0].isRetryable;
+
+  assert.equal(await readIsRetryable(), true);
+  await eraseFinishedApplications(server);
+  assert.equal(await readIsRetryable(), false);
 });
 
 test('does not let an operator send a draft', async () => {

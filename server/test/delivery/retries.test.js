@@ -5,6 +5,7 @@ import {
   BRANCH_FAX_NUMBER,
   createApplicationWithStatus,
   deliverQueuedFaxes,
+  eraseFinishedApplications,
   failAttempts,
   listNotificationTypes,
   runJobsAfter,
@@ -19,8 +20,7 @@ const countDials = () => server.faxSender.listJobs().length;
 
 async function createErasedFailure() {
   const application = await createApplicationWithStatus(server, 'failed');
-  await server.database.query('DELETE FROM packets');
-  await server.database.query('UPDATE applications SET erased_at = now()');
+  await eraseFinishedApplications(server);
   return application;
 }
 

@@ -3,9 +3,10 @@ import { MAX_FAX_ATTEMPT_COUNT } from '@naranhi/domain';
 import { insertStandInPacket } from '../../dev/fixtures/reviewedDrafts.js';
 import confirmAllBranches from '../../dev/seeds/13-branchConfirmations.js';
 import { tasks } from '../../src/modules/delivery/jobs.js';
+import { tasks as erasureTasks } from '../../src/modules/erasure/jobs.js';
 import { createDraft } from './applications.js';
 import { createReviewedApplication, toRequestSender } from './packets.js';
-import { startTestServer } from './testServer.js';
+import { DAY_MS, startTestServer } from './testServer.js';
 
 export { confirmAllBranches };
 
@@ -68,6 +69,11 @@ export async function failAttempts(server, attemptCount) {
 export async function deliverQueuedFaxes(server) {
   await server.runJobs();
   await server.faxSender.finishJobs();
+}
+
+export function eraseFinishedApplications(server) {
+  server.clock.advanceTime(31 * DAY_MS);
+  return erasureTasks.eraseExpiredApplications(server.dependencies);
 }
 
 /** Returns a new family's `client` and its application with `status` and a stand-in packet. */

@@ -19,7 +19,7 @@ export async function listFaxes({ database, config }, { status, cursor }) {
       ({ applicationId }) => applicationId === delivery.applicationId,
     );
     const isRetryable =
-      delivery.status === 'failed' && !delivery.isErased && !delivery.isCardDeleted;
+      delivery.status === 'failed' && !delivery.erasedAt && !delivery.isCardDeleted;
     return { ...describeDelivery(config, delivery, history), isRetryable };
   });
   return { ...page, items };

@@ -4,7 +4,7 @@ const SELECT_DELIVERIES = `
   SELECT application.id AS application_id, application.owner_id, application.card_id,
     application.parent_id, application.type, application.change_type, application.status,
     application.updated_at, application.finished_at,
-    application.erased_at IS NOT NULL AS is_erased,
+    application.erased_at,
     card.name AS card_name, card.deleted_at IS NOT NULL AS is_card_deleted,
     delivery.packet_id, delivery.page_count, delivery.has_doctor_note, delivery.region_code,
     delivery.branch_name AS insurer_branch, delivery.fax_number, delivery.queued_at,

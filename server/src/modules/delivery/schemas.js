@@ -57,7 +57,7 @@ const deliverySchema = defineObject({
   cardName: defineText(MAX_NAME_LENGTH),
   hasDoctorNote: allowNull(booleanSchema),
   isCardDeleted: booleanSchema,
-  isErased: booleanSchema,
+  erasedAt: allowNull(timestampSchema),
   erasureDate: allowNull(dateSchema),
 });
 

@@ -77,7 +77,7 @@ export function sendApplication(dependencies, key, packetId) {
 export async function requeueFailedDelivery(dependencies, transaction, delivery) {
   if (['queued', 'sending', 'sent'].includes(delivery.status)) return false;
   assertStatus(delivery, ['failed']);
-  if (delivery.isErased) {
+  if (delivery.erasedAt) {
     throw new ApiError(409, 'delivery_packet_erased', 'The packet of the application was erased');
   }
   await markQueued(dependencies, transaction, delivery);
