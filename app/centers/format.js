@@ -10,7 +10,3 @@ export function formatDistance({ distanceMeters, isLocationExact }) {
     distanceKm: distanceKm.toFixed(distanceKm < 10 ? 1 : 0),
   });
 }
-
-export function formatServiceTypes(types) {
-  return types.map((type) => i18n.t(`serviceTypes.${type}`)).join(' · ');
-}

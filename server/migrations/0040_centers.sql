@@ -13,13 +13,19 @@ CREATE FUNCTION fold_name(name text) RETURNS text
 IMMUTABLE PARALLEL SAFE
 RETURN lower(replace(normalize(name, NFKC), ' ', ''));
 
--- Every substring of one or two characters. Trigrams cannot index a two-syllable Korean word.
+-- Every substring of up to four characters. Trigrams cannot index a two-syllable Korean word.
 CREATE FUNCTION list_ngrams(name text) RETURNS text[]
 IMMUTABLE PARALLEL SAFE
 RETURN ARRAY(
   SELECT substr(name, start_index, ngram_length)
-  FROM generate_series(1, length(name)) AS start_index, generate_series(1, 2) AS ngram_length
+  FROM generate_series(1, length(name)) AS start_index, generate_series(1, 4) AS ngram_length
+  WHERE start_index + ngram_length - 1 <= length(name)
 );
+
+-- The minimum ratings that `rating` satisfies.
+CREATE FUNCTION list_rating_terms(rating text) RETURNS text[]
+IMMUTABLE PARALLEL SAFE
+RETURN (ARRAY['min:A', 'min:B', 'min:C', 'min:D', 'min:E'])[strpos('ABCDE', rating):];
 
 CREATE TABLE centers (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -56,11 +62,13 @@ CREATE TABLE centers (
   evaluations jsonb NOT NULL DEFAULT '[]',
   position cube GENERATED ALWAYS AS (build_position(lat, lng)) STORED,
   folded_name text GENERATED ALWAYS AS (fold_name(name)) STORED,
-  name_ngrams text[] COLLATE "C" GENERATED ALWAYS AS (list_ngrams(fold_name(name))) STORED
+  -- One index intersects the name, type and rating filters.
+  search_terms text[] COLLATE "C" GENERATED ALWAYS AS (
+    types || list_rating_terms(rating) || list_ngrams(fold_name(name))
+  ) STORED
 );
 CREATE INDEX centers_position ON centers USING gist (position) WHERE NOT is_hidden;
 CREATE INDEX centers_partner_position ON centers USING gist (position) WHERE is_partner;
 CREATE INDEX centers_open_position ON centers USING gist (position) WHERE open_slots > 0;
-CREATE INDEX centers_types ON centers USING gin (types);
-CREATE INDEX centers_name_ngrams ON centers USING gin (name_ngrams);
-CREATE INDEX centers_name ON centers (name, id);
+CREATE INDEX centers_search_terms ON centers USING gin (search_terms);
+CREATE INDEX centers_name_length ON centers (length(name), id);

@@ -42,7 +42,7 @@ function MatchButton({ centerId, cardId }) {
 
   return openMatch ? (
     <Button
-      label={t('matches.viewRequest')}
+      label={t('centers.detail.viewRequest')}
       onPress={() => navigation.navigate('MatchDetail', { matchId: openMatch.id }, { pop: true })}
     />
   ) : (

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import { Card, Text } from '@/components';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
+import { formatServiceTypes } from '../../consoles/labels';
 import { CenterBadges } from '../CenterBadges';
-import { formatDistance, formatServiceTypes } from '../format';
+import { formatDistance } from '../format';
 
 export function CenterListItem({ center, onPress }) {
   const isStacked = useIsStackedLayout();

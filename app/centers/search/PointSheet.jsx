@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ListRow, QueryState, Sheet } from '@/components';
+import { formatServiceTypes } from '../../consoles/labels';
 import { CenterBadges } from '../CenterBadges';
-import { formatServiceTypes } from '../format';
 import { useCenterSearch } from './useCenterSearch';
 
 /** Lists the results of `search` that are at the point of `pin`. */

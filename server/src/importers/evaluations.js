@@ -32,7 +32,7 @@ function parseEvaluation(row) {
   if (!CENTER_RATINGS.includes(rating))
     throw new ImportRowError(`rating "${row.rating}" is not A to E`);
 
-  const score = row.score ? Number(row.score) : null;
+  const score = row.score ? Number(row.score.normalize('NFKC')) : null;
   if (!(score >= 0 && score <= 100)) {
     throw new ImportRowError(`score "${row.score}" is not a number from 0 to 100`);
   }

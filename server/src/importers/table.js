@@ -19,7 +19,9 @@ function findHeader(sheets, columnNames) {
     (first, second) => first.missingNames.length - second.missingNames.length,
   );
   if (header.missingNames.length > 0) {
-    throw new ImportFileError(`Missing columns: ${header.missingNames.join(', ')}.`);
+    const isEveryColumnMissing = header.missingNames.length === columnNames.length;
+    const hint = isEveryColumnMissing ? ' A CSV file must be comma-separated.' : '';
+    throw new ImportFileError(`Missing columns: ${header.missingNames.join(', ')}.${hint}`);
   }
   return header;
 }

@@ -70,6 +70,7 @@ const REFUSED_FILES = {
   'a duplicate column': [CONTACTS.replace('hours', 'hours,phone'), /Duplicate column: phone/],
   'another encoding': [iconv.encode(CONTACTS, 'cp949'), /not utf-8 text.*--encoding/],
   'an unclosed quote': [`${CONTACTS}94511000002,,"월`, /Quote Not Closed/],
+  semicolons: ['institution_code;phone;hours\n94511000001;063-000-1234;', /comma-separated/],
   'no content': ['', /Missing columns/],
 };
 

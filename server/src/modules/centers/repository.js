@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '../../database/pagination.js';
-import { buildSearchConditions } from './searchConditions.js';
+import { buildConditions, buildNearestQuery } from './searchQuery.js';
 
 const SUMMARY_COLUMNS = `id, name, types, address, region_code, neighborhood, lat, lng,
   is_location_exact, open_slots, rating, is_partner`;
@@ -14,34 +14,15 @@ export function findCenter(database, centerId) {
   );
 }
 
-/**
- * The index orders by distance only, and many centers share a point. WITH TIES reads every center
- * at the last distance, so that the outer query can break the tie by id.
- */
-export async function listNearestCenters(database, filters, { chordMeters, id }) {
-  const { conditions, values, bindValue, chord } = buildSearchConditions(filters);
-  if (id) conditions.push(`(${chord}, id) > (${bindValue(chordMeters)}, ${bindValue(id)})`);
+export async function listNearestCenters(database, filters, cursor) {
+  const centerCount = PAGE_SIZE + 1;
+  const { sql, values } = buildNearestQuery(filters, {
+    columns: SUMMARY_COLUMNS,
+    centerCount,
+    cursor,
+  });
   const { rows } = await database.query(
-    `SELECT * FROM (
-       SELECT ${SUMMARY_COLUMNS}, ${chord} AS chord_meters
-       FROM centers WHERE ${conditions.join(' AND ')}
-       ORDER BY chord_meters FETCH FIRST ${PAGE_SIZE + 1} ROWS WITH TIES
-     ) AS nearest
-     ORDER BY chord_meters, id LIMIT ${PAGE_SIZE + 1}`,
-    values,
-  );
-  return rows;
-}
-
-export async function listCentersByName(database, filters, { id }) {
-  const { conditions, values, bindValue } = buildSearchConditions(filters);
-  if (id)
-    conditions.push(
-      `(name, id) > ((SELECT name FROM centers WHERE id = ${bindValue(id)}), ${bindValue(id)})`,
-    );
-  const { rows } = await database.query(
-    `SELECT ${SUMMARY_COLUMNS} FROM centers WHERE ${conditions.join(' AND ')}
-     ORDER BY name, id LIMIT ${PAGE_SIZE + 1}`,
+    `${sql} ORDER BY chord_meters, id LIMIT ${centerCount}`,
     values,
   );
   return rows;
@@ -49,17 +30,31 @@ export async function listCentersByName(database, filters, { id }) {
 
 /** Groups the nearest `centerCount` centers by point. The count of each point is complete. */
 export async function listNearestPoints(database, filters, centerCount) {
-  const { conditions, values, bindValue, chord } = buildSearchConditions(filters);
+  const columns = 'lat, lng, region_code, neighborhood, is_partner';
+  const { sql, values } = buildNearestQuery(filters, { columns, centerCount });
   const { rows } = await database.query(
     `SELECT lat, lng, chord_meters, min(region_code) AS region_code,
        mode() WITHIN GROUP (ORDER BY neighborhood) AS neighborhood,
        count(*) AS center_count, bool_or(is_partner) AS has_partner
-     FROM (
-       SELECT lat, lng, region_code, neighborhood, is_partner, ${chord} AS chord_meters
-       FROM centers WHERE ${conditions.join(' AND ')}
-       ORDER BY chord_meters FETCH FIRST (${bindValue(centerCount)}) ROWS WITH TIES
-     ) AS nearest
+     FROM (${sql}) AS centers
      GROUP BY chord_meters, lat, lng ORDER BY chord_meters`,
+    values,
+  );
+  return rows;
+}
+
+/** The shortest name is the closest match, so it is first. */
+export async function listCentersByName(database, filters, cursor) {
+  const { conditions, values, bindValue } = buildConditions(filters);
+  if (cursor.id) {
+    conditions.push(
+      `(length(name), id) > (${bindValue(cursor.nameLength)}, ${bindValue(cursor.id)})`,
+    );
+  }
+  const { rows } = await database.query(
+    `SELECT ${SUMMARY_COLUMNS}, length(name) AS name_length
+     FROM centers WHERE ${conditions.join(' AND ')}
+     ORDER BY name_length, id LIMIT ${PAGE_SIZE + 1}`,
     values,
   );
   return rows;

@@ -1,16 +1,16 @@
 import { collectFieldErrors } from '@naranhi/domain';
 import { definePagination } from '../../database/pagination.js';
 import { assertValid, NotFoundError } from '../../errors.js';
-import { uuidSchema } from '../../schemas.js';
+import { defineInteger, uuidSchema } from '../../schemas.js';
 import { formatArea } from '../addresses/regions.js';
 import * as repository from './repository.js';
-import { convertChordToDistance } from './searchConditions.js';
+import { convertChordToDistance } from './searchQuery.js';
 
 const MAX_MAP_CENTER_COUNT = 200;
 const MAX_MAP_POINT_COUNT = 30;
 
 const distancePagination = definePagination({ chordMeters: { type: 'number' }, id: uuidSchema });
-const namePagination = definePagination({ id: uuidSchema });
+const namePagination = definePagination({ nameLength: defineInteger(0, 1000), id: uuidSchema });
 
 function addArea(row) {
   return { ...row, area: formatArea(row) };

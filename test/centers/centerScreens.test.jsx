@@ -1,0 +1,197 @@
+import { screen } from '@testing-library/react-native';
+import { LocationError } from '@/adapters/locationError';
+import { CenterDetailScreen } from '@/app/centers/detail/CenterDetailScreen';
+import { CenterMapScreen } from '@/app/centers/search/CenterMapScreen';
+import { CenterSearchScreen } from '@/app/centers/search/CenterSearchScreen';
+import { buildCenter } from '@/server/dev/fixtures/centers';
+import { createMockAdapters } from '../support/adapters';
+import { buildCard } from '../support/fixtures';
+import { buildList } from '../support/mockApi';
+import { renderScreen } from '../support/renderScreen';
+
+const CENTER = buildCenter({ id: 'center-1', area: '효자동1가', distanceMeters: 1640 });
+const POINT = { lat: 35.81, lng: 127.12, area: '효자동1가', distanceMeters: 1640, centerCount: 1 };
+const SEARCH_HANDLERS = {
+  'GET /cards': buildList([buildCard(), buildCard({ id: 'card-2', name: '박영호', lat: 37 })]),
+  'GET /centers': buildList([CENTER]),
+  'GET /center-points': buildList([POINT], { isComplete: true }),
+};
+
+const findButton = (name) => screen.findByRole('button', { name });
+
+async function renderSearch(handlers, adapters) {
+  const result = await renderScreen(CenterSearchScreen, {
+    adapters,
+    handlers: { ...SEARCH_HANDLERS, ...handlers },
+  });
+  return {
+    ...result,
+    getLastSearch: () => result.api.listRequests('GET /centers').at(-1).params,
+    async selectFilter(chipLabel, optionLabel) {
+      await result.user.press(await findButton(chipLabel));
+      await result.user.press(screen.getByRole('radio', { name: optionLabel }));
+    },
+  };
+}
+
+function renderDetail(overrides, matches = []) {
+  return renderScreen(CenterDetailScreen, {
+    params: { centerId: 'center-1', cardId: 'card-1' },
+    handlers: {
+      'GET /centers/center-1': { ...CENTER, ...overrides },
+      'GET /matches': buildList(matches),
+    },
+  });
+}
+
+describe('search', () => {
+  test.each([
+    [{ isLocationExact: false }, 'About 1.6 km'],
+    [{ isLocationExact: true }, '1.6 km'],
+    [{ distanceMeters: 0 }, 'Nearby'],
+    [{ rating: null }, 'Not rated'],
+    [{ openSlots: 0 }, 'No open slots'],
+  ])('shows %j as "%s"', async (overrides, expectedText) => {
+    await renderSearch({ 'GET /centers': buildList([{ ...CENTER, ...overrides }]) });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('says nothing about unknown open slots', async () => {
+    await renderSearch();
+
+    expect(await findButton(/햇살/)).not.toHaveTextContent(/slot/);
+  });
+
+  test('sends every selected filter', async () => {
+    const { user, selectFilter, getLastSearch } = await renderSearch();
+
+    await selectFilter('Distance', 'Within 3 km');
+    await selectFilter('Service', 'Home nursing');
+    await selectFilter('Rating', 'B or better');
+    await user.press(screen.getByRole('checkbox', { name: 'Partner only' }));
+    await user.press(screen.getByRole('checkbox', { name: 'Open slots' }));
+
+    expect(getLastSearch()).toMatchObject({
+      lat: 35.806,
+      radiusKm: 3,
+      type: 'homeNursing',
+      minRating: 'B',
+      partnerOnly: true,
+      openSlotsOnly: true,
+    });
+  });
+
+  test('centers on a card that is selected after "near me"', async () => {
+    const { selectFilter, getLastSearch } = await renderSearch();
+    await selectFilter("김순자's home", 'Near me');
+
+    await selectFilter('Near me', "박영호's home");
+
+    expect(getLastSearch().lat).toBe(37);
+  });
+
+  test('falls back to the card when the location is denied', async () => {
+    const { adapters, user, getLastSearch } = await renderSearch();
+    adapters.location.getCurrentPoint.mockRejectedValue(new LocationError('location_denied'));
+
+    await user.press(await findButton('Search near me'));
+
+    expect(
+      await screen.findByText("Showing centers near 김순자's home instead."),
+    ).toBeOnTheScreen();
+    expect(getLastSearch().lat).toBe(35.806);
+  });
+
+  test('searches near the device when the account has no card', async () => {
+    const { user, getLastSearch } = await renderSearch({ 'GET /cards': buildList([]) });
+
+    await user.press(await findButton('Search near me'));
+
+    await findButton(/햇살/);
+    expect(getLastSearch().lat).toBe(37.5);
+  });
+
+  test('offers the next radius when nothing matches', async () => {
+    const { user, selectFilter, getLastSearch } = await renderSearch({
+      'GET /centers': buildList([]),
+    });
+    await selectFilter('Distance', 'Within 3 km');
+
+    await user.press(await findButton('Widen to 5 km'));
+
+    expect(getLastSearch().radiusKm).toBe(5);
+  });
+
+  test('shows the list without mounting the map in a build with no Maps key', async () => {
+    const map = { isAvailable: false, MapView: jest.fn() };
+
+    await renderSearch({}, { ...createMockAdapters(), map });
+
+    expect(await findButton(/햇살/)).toBeOnTheScreen();
+    expect(map.MapView).not.toHaveBeenCalled();
+  });
+
+  test('opens a center from its pin on the full map', async () => {
+    const { user, navigate } = await renderScreen(CenterMapScreen, {
+      params: { search: { lat: 35.8, lng: 127.1 }, cardId: 'card-1' },
+      handlers: SEARCH_HANDLERS,
+    });
+
+    await user.press(await findButton('1 center in 효자동1가'));
+    await user.press(await findButton(/햇살/));
+
+    expect(navigate).toHaveBeenCalledWith('CenterDetail', {
+      centerId: 'center-1',
+      cardId: 'card-1',
+    });
+  });
+});
+
+describe('detail', () => {
+  test('starts a match request with a partner', async () => {
+    const { user, navigate } = await renderDetail({ isPartner: true });
+
+    await user.press(await findButton('Request match'));
+
+    expect(navigate).toHaveBeenCalledWith('MatchRequest', {
+      centerId: 'center-1',
+      cardId: 'card-1',
+    });
+  });
+
+  test('offers no match request for a center that is not a partner', async () => {
+    await renderDetail();
+
+    await findButton('Call');
+    expect(screen.queryByRole('button', { name: 'Request match' })).toBeNull();
+  });
+
+  test('opens the existing request instead of a second one', async () => {
+    const match = { id: 'match-1', centerId: 'center-1', cardId: 'card-1', status: 'requested' };
+    const { user, navigate } = await renderDetail({ isPartner: true }, [match]);
+
+    await user.press(await findButton('View request'));
+
+    expect(navigate).toHaveBeenCalledWith('MatchDetail', { matchId: 'match-1' });
+  });
+
+  test("opens the insurer's directory when the phone number is unknown", async () => {
+    const { user, adapters } = await renderDetail({ phone: null });
+
+    await user.press(await findButton('Look up the number'));
+
+    expect(adapters.linking.openUrl).toHaveBeenCalledWith('https://www.longtermcare.or.kr');
+  });
+
+  test('opens the cost calculator for the selected service', async () => {
+    const { user, navigate } = await renderDetail();
+
+    await user.press(await findButton('Calculate the cost: Home care'));
+
+    expect(navigate).toHaveBeenCalledWith('CostCalculator', {
+      cardId: 'card-1',
+      serviceType: 'homeVisitCare',
+    });
+  });
+});
