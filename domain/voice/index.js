@@ -1,3 +1,4 @@
+export * from './draft.js';
 export * from './method.js';
 export * from './passages.js';
 export * from './scoring.js';

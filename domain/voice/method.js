@@ -34,8 +34,9 @@ export const VOICE_METHOD = {
   quality: {
     durationToleranceSeconds: 2,
     minSpeechSeconds: 3,
-    maxAmbientSpeechSeconds: 0.5,
+    maxBackgroundSpeechSeconds: 0.5,
     foregroundRangeDb: 20,
+    wordEdgeSeconds: 0.16,
     maxPauseRatioIncrease: 0.15,
     minSnrDb: 15,
     maxClippedFraction: 0.05,

@@ -1,7 +1,8 @@
-import { collectFieldErrors } from '../fieldErrors.js';
+import { collectFieldErrors, getSelectionError } from '../fieldErrors.js';
 
+export const SPOKEN_VOICE_PARTS = ['readingAudio', 'descriptionAudio'];
 /** In recording order. Someone who cannot read the passage skips `readingAudio`. */
-export const VOICE_PARTS = ['ambientAudio', 'readingAudio', 'descriptionAudio'];
+export const VOICE_PARTS = ['ambientAudio', ...SPOKEN_VOICE_PARTS];
 export const MAX_VOICE_PART_BYTES = 5 * 1024 * 1024;
 
 /** Conditions that affect speech. A result shows them as cautions; they never change the score. */
@@ -22,5 +23,11 @@ export function validateVoiceParts({ ambientAudio, descriptionAudio }) {
   return collectFieldErrors({
     ambientAudio: ambientAudio ? null : 'required',
     descriptionAudio: descriptionAudio ? null : 'required',
+  });
+}
+
+export function validateVoiceReview({ partWithOtherVoice }) {
+  return collectFieldErrors({
+    partWithOtherVoice: getSelectionError(partWithOtherVoice, ['none', ...SPOKEN_VOICE_PARTS]),
   });
 }

@@ -7,8 +7,12 @@ export const FRAME_SECONDS = FRAME_LENGTH / SAMPLE_RATE;
 // Keeps the level of digital silence finite, at -100 dB.
 const MIN_POWER = 1e-10;
 
+export function countFrames(samples) {
+  return Math.floor(samples.length / FRAME_LENGTH);
+}
+
 export function splitIntoFrames(samples) {
-  return Array.from({ length: Math.floor(samples.length / FRAME_LENGTH) }, (_, index) =>
+  return Array.from({ length: countFrames(samples) }, (_, index) =>
     samples.subarray(index * FRAME_LENGTH, (index + 1) * FRAME_LENGTH),
   );
 }

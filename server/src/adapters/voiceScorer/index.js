@@ -9,7 +9,7 @@ const WORKER_IDLE_TIMEOUT_MS = 600_000;
 
 /** Rejects with an FfmpegUnavailableError if `config.ffmpegPath` does not run. */
 export async function createVoiceScorer({ config, logger }) {
-  const { ffmpegPath = 'ffmpeg', voiceWorkerCount = 2 } = config;
+  const { ffmpegPath, voiceWorkerCount } = config;
   await assertFfmpegAvailable(ffmpegPath);
   await removeLeftoverFiles();
 

@@ -1,5 +1,11 @@
 import { VOICE_METHOD } from '@naranhi/domain';
-import { applyGain, getPercentile, measureLevelDb, splitIntoFrames } from './frames.js';
+import {
+  applyGain,
+  FRAME_SECONDS,
+  getPercentile,
+  measureLevelDb,
+  splitIntoFrames,
+} from './frames.js';
 import {
   classifyFrames,
   listPauses,
@@ -9,9 +15,10 @@ import {
 } from './intervals.js';
 
 const { detectorLevelDb, maxGainDb } = VOICE_METHOD.segmentation;
-const { foregroundRangeDb } = VOICE_METHOD.quality;
-// Lossy coding and resampling turn a clipped plateau into a ripple around full scale.
-const CLIPPED_AMPLITUDE = 0.98;
+const { foregroundRangeDb, wordEdgeSeconds } = VOICE_METHOD.quality;
+const WORD_EDGE_FRAME_COUNT = Math.round(wordEdgeSeconds / FRAME_SECONDS);
+// An AAC encoder can attenuate clipped audio, so its plateaus decode well below full scale.
+const CLIPPED_AMPLITUDE = 0.75;
 
 const listFrameLevels = (samples) => splitIntoFrames(samples).map(measureLevelDb);
 const getSpeakerLevelDb = (levelsDb) => getPercentile(levelsDb, 0.95);
@@ -30,13 +37,26 @@ function measureSnrDb(levelsDb, speechFlags) {
   return 10 * Math.log10(speechEnergy / speechLevelsDb.length) - getPercentile(noiseLevelsDb, 0.5);
 }
 
-/** Returns the pause ratio when frames far below the speaker's level count as silence. */
-function measureForegroundPauseRatio(levelsDb, speechFlags) {
+/**
+ * Measures two signs of a second, quieter voice: the pause ratio when frames far below the
+ * speaker's level count as silence, and the quiet speech that is not the edge of a louder word.
+ */
+function measureBackgroundSpeech(levelsDb, speechFlags) {
   const minLevelDb = getSpeakerLevelDb(levelsDb) - foregroundRangeDb;
-  const foregroundFlags = speechFlags.map(
-    (isSpeech, index) => isSpeech && levelsDb[index] >= minLevelDb,
+  const loudFlags = levelsDb.map((levelDb) => levelDb >= minLevelDb);
+  const isNearLoudFrame = (index) =>
+    loudFlags
+      .slice(Math.max(index - WORD_EDGE_FRAME_COUNT, 0), index + WORD_EDGE_FRAME_COUNT + 1)
+      .includes(true);
+
+  const foregroundFlags = speechFlags.map((isSpeech, index) => isSpeech && loudFlags[index]);
+  const backgroundFrames = speechFlags.filter(
+    (isSpeech, index) => isSpeech && !isNearLoudFrame(index),
   );
-  return measurePauses(listPauses(listSpeechRuns(foregroundFlags))).pauseRatio;
+  return {
+    foregroundPauseRatio: measurePauses(listPauses(listSpeechRuns(foregroundFlags))).pauseRatio,
+    backgroundSpeechSeconds: backgroundFrames.length * FRAME_SECONDS,
+  };
 }
 
 function measureClippedFraction(samples) {
@@ -54,7 +74,7 @@ export async function analyzePart(samples, { detectSpeech, gainDb }) {
     speechSeconds: sumDurations(speechRuns),
     pauses,
     ...measurePauses(pauses),
-    foregroundPauseRatio: measureForegroundPauseRatio(levelsDb, speechFlags),
+    ...measureBackgroundSpeech(levelsDb, speechFlags),
     snrDb: measureSnrDb(levelsDb, speechFlags),
     clippedFraction: measureClippedFraction(samples),
   };

@@ -1,7 +1,6 @@
-import { READING_PASSAGES, VOICE_METHOD, VOICE_PARTS } from '@naranhi/domain';
+import { READING_PASSAGES, SPOKEN_VOICE_PARTS, VOICE_METHOD, VOICE_PARTS } from '@naranhi/domain';
 
 const { durations, quality } = VOICE_METHOD;
-const SPOKEN_PARTS = ['readingAudio', 'descriptionAudio'];
 
 /** These need only the decoded length, so they run before speech detection. */
 export const DECODING_CHECKS = [
@@ -28,25 +27,30 @@ export const DECODING_CHECKS = [
 export const SPEECH_CHECKS = [
   {
     code: 'no_speech',
-    partNames: SPOKEN_PARTS,
+    partNames: SPOKEN_VOICE_PARTS,
     hasFailed: ({ speechSeconds }) => speechSeconds < quality.minSpeechSeconds,
   },
   {
     code: 'background_speech',
     partNames: ['ambientAudio'],
     reason: 'ambient_speech',
-    hasFailed: ({ speechSeconds }) => speechSeconds >= quality.maxAmbientSpeechSeconds,
+    hasFailed: ({ speechSeconds }) => speechSeconds >= quality.maxBackgroundSpeechSeconds,
   },
   {
     code: 'background_speech',
     partNames: ['descriptionAudio'],
-    hasFailed: ({ foregroundPauseRatio, pauseRatio }) =>
+    hasFailed: ({ foregroundPauseRatio, pauseRatio, backgroundSpeechSeconds }) =>
+      backgroundSpeechSeconds >= quality.maxBackgroundSpeechSeconds ||
       foregroundPauseRatio - pauseRatio > quality.maxPauseRatioIncrease,
   },
-  { code: 'low_snr', partNames: SPOKEN_PARTS, hasFailed: ({ snrDb }) => snrDb < quality.minSnrDb },
+  {
+    code: 'low_snr',
+    partNames: SPOKEN_VOICE_PARTS,
+    hasFailed: ({ snrDb }) => snrDb < quality.minSnrDb,
+  },
   {
     code: 'clipping',
-    partNames: SPOKEN_PARTS,
+    partNames: SPOKEN_VOICE_PARTS,
     hasFailed: ({ clippedFraction }) => clippedFraction > quality.maxClippedFraction,
   },
   {

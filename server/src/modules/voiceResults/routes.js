@@ -1,9 +1,10 @@
+import { allowRoles } from '../../routeOptions.js';
 import { listVoiceResults } from './repository.js';
 import * as schemas from './schemas.js';
 import { createVoiceResult, deleteVoiceResult, getVoiceResult } from './service.js';
 import { readUpload } from './upload.js';
 
-const config = { roles: ['family'] };
+const roles = ['family'];
 
 function getResultKey(request) {
   return { resultId: request.params.id, ownerId: request.user.id };
@@ -14,7 +15,7 @@ export default async function registerVoiceResultRoutes(app) {
   const { database } = dependencies;
   const uploadOptions = {
     schema: schemas.createVoiceResult,
-    config: { ...config, multipartBody: schemas.uploadBodySchema },
+    config: { roles, multipartBody: schemas.uploadBodySchema },
     preHandler: app.createHourlyLimit({
       name: 'Voice upload',
       max: dependencies.config.voiceUploadsPerHour,
@@ -22,12 +23,12 @@ export default async function registerVoiceResultRoutes(app) {
     }),
   };
 
-  app.get('/voice-results', { schema: schemas.listVoiceResults, config }, async (request) => ({
+  app.get('/voice-results', allowRoles(roles, schemas.listVoiceResults), async (request) => ({
     items: await listVoiceResults(database, request.user.id),
     nextCursor: null,
   }));
 
-  app.get('/voice-results/:id', { schema: schemas.getVoiceResult, config }, async (request) =>
+  app.get('/voice-results/:id', allowRoles(roles, schemas.getVoiceResult), async (request) =>
     getVoiceResult(database, getResultKey(request)),
   );
 
@@ -37,7 +38,7 @@ export default async function registerVoiceResultRoutes(app) {
 
   app.delete(
     '/voice-results/:id',
-    { schema: schemas.deleteVoiceResult, config },
+    allowRoles(roles, schemas.deleteVoiceResult),
     async (request, reply) => {
       await deleteVoiceResult(database, getResultKey(request));
       return reply.code(204).send();

@@ -1,0 +1,192 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { MAX_VOICE_PART_BYTES } from '@naranhi/domain';
+import { buildVoiceScore } from '../../dev/fixtures/voiceScores.js';
+import { createCard } from '../support/cards.js';
+import { dumpDatabase } from '../support/temporaryDatabase.js';
+import { MINUTE_MS, startTestServer } from '../support/testServer.js';
+import { createVoiceResult, listVoiceResults, putVoiceResult } from '../support/voice.js';
+
+const server = await startTestServer();
+
+test('stores the score with the card, the language and the speech factors', async () => {
+  const client = await server.createClient();
+  const card = await createCard(client);
+  const fields = { cardId: card.id, language: 'en', speechFactors: ['stroke', 'sedatives'] };
+
+  const { id } = await createVoiceResult(client, fields);
+
+  assert.deepEqual((await client.get(`/voice-results/${id}`)).json(), {
+    id,
+    ...fields,
+    ...buildVoiceScore(),
+    createdAt: server.clock.now().toISOString(),
+  });
+});
+
+test('stores no audio', async () => {
+  await createVoiceResult(await server.createClient(), {
+    descriptionAudio: Buffer.from('spoken words'),
+  });
+
+  assert.doesNotMatch(await dumpDatabase(server.database), /spoken words/);
+});
+
+test('records the consent', async () => {
+  const { id } = await createVoiceResult(await server.createClient());
+
+  const consent = await server.database.queryRow(
+    'SELECT kind FROM consents WHERE subject_id = $1',
+    [id],
+  );
+
+  assert.deepEqual(consent, { kind: 'voice' });
+});
+
+test('lists the newest result first', async () => {
+  const client = await server.createClient();
+  const olderResult = await createVoiceResult(client);
+  server.clock.advanceTime(MINUTE_MS);
+  const newerResult = await createVoiceResult(client);
+
+  assert.deepEqual(await listVoiceResults(client), [newerResult, olderResult]);
+});
+
+test('answers a repeated upload with the stored result, without scoring', async (context) => {
+  const client = await server.createClient();
+  const result = await createVoiceResult(client);
+  const score = context.mock.method(server.voiceScorer, 'score');
+
+  const response = await putVoiceResult(client, {}, result.id);
+
+  assert.deepEqual(response.json(), result);
+  assert.equal(score.mock.callCount(), 0);
+});
+
+test('gives concurrent uploads of one id the same single result', async () => {
+  const client = await server.createClient();
+  const resultId = randomUUID();
+
+  const responses = await Promise.all([1, 2, 3].map(() => putVoiceResult(client, {}, resultId)));
+
+  for (const response of responses)
+    assert.deepEqual([response.json()], await listVoiceResults(client));
+});
+
+test('answers a failed quality check with 422 and stores nothing', async (context) => {
+  const client = await server.createClient();
+  const failure = { code: 'background_speech', part: 'ambientAudio', reason: 'ambient_speech' };
+  context.mock.method(server.voiceScorer, 'score', async () => ({ failure }));
+
+  const response = await putVoiceResult(client);
+
+  assert.equal(response.statusCode, 422);
+  assert.equal(response.json().code, 'background_speech');
+  assert.deepEqual(response.json().fieldErrors, { ambientAudio: 'ambient_speech' });
+  assert.deepEqual(await listVoiceResults(client), []);
+});
+
+for (const [fieldName, value, errorCode] of [
+  ['hasVoiceConsent', undefined, 'consent_required'],
+  ['hasVoiceConsent', 'false', 'consent_required'],
+  ['ambientAudio', undefined, 'required'],
+  ['descriptionAudio', 'text', 'required'],
+  ['cardId', 'mother', 'invalid_format'],
+  ['language', 'fr', 'invalid_format'],
+  ['speechFactors', 'cold', 'invalid_format'],
+]) {
+  test(`refuses ${fieldName}=${value} with ${errorCode}`, async () => {
+    const response = await putVoiceResult(await server.createClient(), { [fieldName]: value });
+
+    assert.equal(response.statusCode, 400);
+    assert.deepEqual(response.json().fieldErrors, { [fieldName]: errorCode });
+  });
+}
+
+test('refuses a part of over 5 MB', async () => {
+  const descriptionAudio = Buffer.alloc(MAX_VOICE_PART_BYTES + 1);
+
+  const response = await putVoiceResult(await server.createClient(), { descriptionAudio });
+
+  assert.equal(response.json().code, 'payload_too_large');
+});
+
+for (const contentType of [
+  'application/json',
+  'multipart/form-data',
+  'multipart/form-data; boundary=x',
+]) {
+  test(`refuses a JSON body that is sent as ${contentType}`, async () => {
+    const client = await server.createClient();
+
+    const response = await client.put(`/voice-results/${randomUUID()}`, '{}', {
+      'content-type': contentType,
+    });
+
+    assert.equal(response.json().code, 'bad_request');
+  });
+}
+
+test('allows each user 20 uploads an hour', async () => {
+  const client = await server.createClient();
+  for (let index = 0; index < 20; index += 1) await createVoiceResult(client);
+
+  assert.equal((await putVoiceResult(client)).statusCode, 429);
+  assert.equal((await putVoiceResult(await server.createClient())).statusCode, 200);
+});
+
+test("answers 404 for another user's result", async () => {
+  const { id } = await createVoiceResult(await server.createClient());
+  const otherClient = await server.createClient();
+
+  assert.equal((await otherClient.get(`/voice-results/${id}`)).statusCode, 404);
+  assert.equal((await otherClient.delete(`/voice-results/${id}`)).statusCode, 404);
+  assert.equal((await putVoiceResult(otherClient, {}, id)).statusCode, 404);
+});
+
+test("answers 404 for another user's card", async () => {
+  const card = await createCard(await server.createClient());
+
+  const response = await putVoiceResult(await server.createClient(), { cardId: card.id });
+
+  assert.equal(response.statusCode, 404);
+});
+
+test('deletes a result', async () => {
+  const client = await server.createClient();
+  const { id } = await createVoiceResult(client);
+
+  await client.delete(`/voice-results/${id}`);
+
+  assert.deepEqual(await listVoiceResults(client), []);
+});
+
+test("deletes only a card's own results with the card", async () => {
+  const client = await server.createClient();
+  const card = await createCard(client);
+  await createVoiceResult(client, { cardId: card.id });
+  const ownResult = await createVoiceResult(client);
+
+  await client.delete(`/cards/${card.id}`);
+
+  assert.deepEqual(await listVoiceResults(client), [ownResult]);
+});
+
+for (const [recordName, getPath] of [
+  ['card', (card) => `/cards/${card.id}`],
+  ['account', () => '/account'],
+]) {
+  test(`stores no result if the ${recordName} is deleted during scoring`, async (context) => {
+    const client = await server.createClient();
+    const card = await createCard(client);
+    context.mock.method(server.voiceScorer, 'score', async () => {
+      await client.delete(getPath(card));
+      return buildVoiceScore();
+    });
+
+    const response = await putVoiceResult(client, { cardId: card.id });
+
+    assert.equal(response.statusCode, 404);
+  });
+}
