@@ -4,11 +4,12 @@ import { listVoiceResults } from '@/services/voiceService';
 
 const queryKey = ['voice-results'];
 
-/** `data` is the account's results, newest first. `cardId` is null for the user's own. */
-export function useVoiceResults() {
+/** `data` is `select(results)`, or all results, newest first. A null `cardId` is the user. */
+export function useVoiceResults(select) {
   return useQuery({
     queryKey,
     queryFn: async () => (await listVoiceResults()).items,
+    select,
     ...PERSISTED_QUERY_OPTIONS,
   });
 }
