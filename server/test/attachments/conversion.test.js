@@ -10,7 +10,7 @@ import {
 } from '../../dev/fixtures/documents.js';
 import { readBitmap } from '../../src/modules/attachments/conversion/faxPage.js';
 import { convertToFaxPages } from '../../src/modules/attachments/conversion/worker.js';
-import { countInkPixels, isInk, isInsideBox, listInkPoints } from '../support/faxPages.js';
+import { countInkPixels, listInkPoints, measureOverlap } from '../support/faxPages.js';
 
 // The text of the ID card on its fax page, in points. The edge of a shadow crosses it.
 const CARD_TEXT_BOX = { x: 88, y: 300, width: 270, height: 240 };
@@ -20,10 +20,8 @@ async function convertToBitmap(content, mimeType = 'image/jpeg') {
   return readBitmap(sharp(pagePngs[0]));
 }
 
-/** Returns the fraction of the ink of `bitmap` in CARD_TEXT_BOX that `otherBitmap` also has. */
-function measureOverlap(bitmap, otherBitmap) {
-  const points = listInkPoints(bitmap).filter((point) => isInsideBox(point, CARD_TEXT_BOX));
-  return points.filter(({ index }) => isInk(otherBitmap.pixels[index])).length / points.length;
+function measureTextOverlap(bitmap, otherBitmap) {
+  return measureOverlap(bitmap, otherBitmap, CARD_TEXT_BOX);
 }
 
 const photo = await drawIdentityPhoto(2400);
@@ -44,13 +42,13 @@ test('converts a photo to one A4 page of 1 bit at 204 by 196 dpi', async () => {
 });
 
 test('keeps the strokes of an ID that is tinted and unevenly lit', () => {
-  const keptFraction = measureOverlap(textBitmap, photoBitmap);
+  const keptFraction = measureTextOverlap(textBitmap, photoBitmap);
 
   assert.ok(keptFraction > 0.9, `keptFraction is ${keptFraction}`);
 });
 
 test('turns the tint, pattern and shadow around the text white', () => {
-  const textFraction = measureOverlap(photoBitmap, textBitmap);
+  const textFraction = measureTextOverlap(photoBitmap, textBitmap);
 
   assert.ok(textFraction > 0.9, `textFraction is ${textFraction}`);
 });
@@ -58,7 +56,7 @@ test('turns the tint, pattern and shadow around the text white', () => {
 test('turns a JPEG with EXIF orientation 6 upright', async () => {
   const bitmap = await convertToBitmap(sidewaysPhoto);
 
-  assert.ok(measureOverlap(photoBitmap, bitmap) > 0.9);
+  assert.ok(measureTextOverlap(photoBitmap, bitmap) > 0.9);
 });
 
 test('removes the EXIF metadata', async () => {
@@ -81,8 +79,8 @@ for (const [description, mimeType, encodeImage] of [
 
     const bitmap = await convertToBitmap(content, mimeType);
 
-    assert.ok(measureOverlap(bitmap, textBitmap) > 0.9);
-    assert.ok(measureOverlap(textBitmap, bitmap) > 0.9);
+    assert.ok(measureTextOverlap(bitmap, textBitmap) > 0.9);
+    assert.ok(measureTextOverlap(textBitmap, bitmap) > 0.9);
   });
 }
 

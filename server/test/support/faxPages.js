@@ -49,3 +49,9 @@ export function isInsideBox({ x, y }, box) {
 export function countInkPixels(bitmap, box) {
   return listInkPoints(bitmap).filter((point) => isInsideBox(point, box)).length;
 }
+
+/** Returns the fraction of the ink of `bitmap`, in `box` if given, that `otherBitmap` also has. */
+export function measureOverlap(bitmap, otherBitmap, box) {
+  const points = listInkPoints(bitmap).filter((point) => !box || isInsideBox(point, box));
+  return points.filter(({ index }) => isInk(otherBitmap.pixels[index])).length / points.length;
+}

@@ -1,6 +1,8 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { fitToFaxPage } from './faxPage.js';
 
+const RENDER_OPTIONS = { colorSpace: 'Gray', render: 'bitmap', renderFormFields: true };
+
 let libraryPromise;
 
 /** Yields `{ bitmap, hasText }` at fax resolution for each of `pageIndexes`, or for every page. */
@@ -13,7 +15,7 @@ export async function* rasterizePdf(content, pageIndexes) {
       const { originalWidth, originalHeight } = page.getOriginalSize();
       const size = fitToFaxPage({ width: originalWidth, height: originalHeight });
       const hasText = page.getText() !== '';
-      const { data } = await page.render({ ...size, colorSpace: 'Gray', render: 'bitmap' });
+      const { data } = await page.render({ ...size, ...RENDER_OPTIONS });
       yield { bitmap: { pixels: data, ...size }, hasText };
     }
   } catch (error) {

@@ -4,6 +4,7 @@ import { encodeBilevelPng, openBitmap, readBitmap } from '../../attachments/conv
 // The proportions of a signature box, at twice the fax resolution.
 const WIDTH = 552;
 const HEIGHT = 150;
+const PADDING = 5;
 const MAX_INPUT_PIXEL_COUNT = 16_000_000;
 const MAX_INK_LEVEL = 160;
 
@@ -25,7 +26,8 @@ export async function convertSignature(dataUrl) {
   const scaledBitmap = await readBitmap(
     openBitmap(bitmap)
       .trim({ background: 'white', lineArt: true })
-      .resize(WIDTH, HEIGHT, { fit: 'contain', background: 'white' })
+      .resize(WIDTH - 2 * PADDING, HEIGHT - 2 * PADDING, { fit: 'contain', background: 'white' })
+      .extend({ top: PADDING, right: PADDING, bottom: PADDING, left: PADDING, background: 'white' })
       .blur(BLUR_SIGMA),
   );
   return encodeBilevelPng(openBitmap(scaledBitmap).threshold(FAINT_INK_LEVEL));
