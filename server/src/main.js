@@ -1,6 +1,7 @@
 import { createHylafaxSender } from './adapters/hylafax/index.js';
 import { createKannelGateway } from './adapters/kannel.js';
 import { createPushSender } from './adapters/push/index.js';
+import { FfmpegUnavailableError } from './adapters/voiceScorer/decoder.js';
 import { createVoiceScorer } from './adapters/voiceScorer/index.js';
 import { buildApp } from './app.js';
 import { systemClock } from './clock.js';
@@ -39,7 +40,7 @@ async function startServer() {
 try {
   await startServer();
 } catch (error) {
-  if (!(error instanceof ConfigError)) throw error;
+  if (!(error instanceof ConfigError || error instanceof FfmpegUnavailableError)) throw error;
   console.error(error.message);
   process.exit(1);
 }

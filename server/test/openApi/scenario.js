@@ -75,6 +75,7 @@ async function buildValidBodies(server, { clients, ids }) {
     sendApplication: { packetId: ids.packets },
     sendOffer: { jobPostId: ids['job-posts'], workerId: clients.worker.account.id },
     submitCenterClaim: buildRegistrationFields(),
+    updateFeeTable: buildFeeChanges(),
     verifySignInCode: { phone, code: '000000' },
   };
 }
