@@ -10,3 +10,9 @@ export function formatDistance({ distanceMeters, isLocationExact }) {
     distanceKm: distanceKm.toFixed(distanceKm < 10 ? 1 : 0),
   });
 }
+
+export function describeService(type) {
+  return type === 'assistiveEquipment'
+    ? i18n.t('centers.equipmentDescription')
+    : i18n.t(`costs.serviceDescriptions.${type}`);
+}

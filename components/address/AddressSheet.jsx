@@ -11,6 +11,9 @@ import { Notice } from '../Notice';
 import { Sheet } from '../Sheet';
 import { AddressCandidates } from './AddressCandidates';
 
+// A digit that is not part of a road name such as 초전북로62번길.
+const BUILDING_NUMBER_PATTERN = /\d(?![\d.·]*[가-힣]*[로길])/;
+
 function getLengthError(text) {
   return getTextError(text, { maxLength: MAX_ADDRESS_LENGTH, isRequired: false });
 }
@@ -72,7 +75,8 @@ export function AddressSheet({ isVisible, initialQuery, onSelect, onClose }) {
   const [streetLineError, setStreetLineError] = useState(null);
 
   function selectCandidate(newCandidate) {
-    const isComplete = newCandidate.neighborhood && /\d/.test(newCandidate.streetLine);
+    const isComplete =
+      newCandidate.neighborhood && BUILDING_NUMBER_PATTERN.test(newCandidate.streetLine);
     if (isComplete) onSelect(newCandidate);
     setCandidate(isComplete ? null : newCandidate);
     setStreetLine(newCandidate.streetLine);

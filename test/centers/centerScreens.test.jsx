@@ -1,12 +1,14 @@
+import { SERVICE_TYPES } from '@naranhi/domain';
 import { screen } from '@testing-library/react-native';
 import { LocationError } from '@/adapters/locationError';
 import { CenterDetailScreen } from '@/app/centers/detail/CenterDetailScreen';
 import { CenterMapScreen } from '@/app/centers/search/CenterMapScreen';
 import { CenterSearchScreen } from '@/app/centers/search/CenterSearchScreen';
+import { AddressField } from '@/components';
 import { buildCenter } from '@/server/dev/fixtures/centers';
 import { createMockAdapters } from '../support/adapters';
 import { buildCard } from '../support/fixtures';
-import { buildList } from '../support/mockApi';
+import { buildList, respondWithError } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 const CENTER = buildCenter({ id: 'center-1', area: '효자동1가', distanceMeters: 1640 });
@@ -112,6 +114,13 @@ describe('search', () => {
     expect(getLastSearch().lat).toBe(37.5);
   });
 
+  test('keeps the filters and offers Retry when the search fails', async () => {
+    await renderSearch({ 'GET /centers': respondWithError(500, 'internal_error') });
+
+    expect(await findButton('Retry')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Partner only' })).toBeOnTheScreen();
+  });
+
   test('offers the next radius when nothing matches', async () => {
     const { user, selectFilter, getLastSearch } = await renderSearch({
       'GET /centers': buildList([]),
@@ -184,6 +193,13 @@ describe('detail', () => {
     expect(adapters.linking.openUrl).toHaveBeenCalledWith('https://www.longtermcare.or.kr');
   });
 
+  test('has a description for every service type', async () => {
+    await renderDetail({ types: SERVICE_TYPES });
+
+    await findButton('Call');
+    expect(screen.queryByText(/^\w+\.\w+/)).toBeNull();
+  });
+
   test('opens the cost calculator for the selected service', async () => {
     const { user, navigate } = await renderDetail();
 
@@ -193,5 +209,37 @@ describe('detail', () => {
       cardId: 'card-1',
       serviceType: 'homeVisitCare',
     });
+  });
+});
+
+describe('address sheet', () => {
+  async function searchAddress(handler) {
+    const { user } = await renderScreen(
+      () => <AddressField label="Address" value={null} onChange={jest.fn()} />,
+      {
+        handlers: { 'GET /addresses': handler },
+      },
+    );
+    await user.press(await findButton(/Address/));
+    await user.paste(screen.getByLabelText('Address or neighborhood'), '초전북로62번길');
+    return user;
+  }
+
+  test('asks for the building number after a road name that has digits', async () => {
+    const user = await searchAddress(
+      buildList([
+        { address: '진주시 초전북로62번길', neighborhood: '초전동', streetLine: '초전북로62번길' },
+      ]),
+    );
+
+    await user.press(await findButton(/진주시/));
+
+    expect(screen.getByLabelText('Street and unit')).toHaveDisplayValue('초전북로62번길');
+  });
+
+  test('says that an address is too long when the server refuses it', async () => {
+    await searchAddress(respondWithError(400, 'validation_failed', { query: 'too_long' }));
+
+    expect(await screen.findByText(/too long/)).toBeOnTheScreen();
   });
 });

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Card, Heading, Notice, QueryState, Screen } from '@/components';
+import { Notice, QueryState, Screen } from '@/components';
 import { useSelectedCard } from '@/hooks/useCards';
 import { useCenter } from '@/hooks/useCenter';
-import { CenterBadges } from '../CenterBadges';
 import { CenterActions } from './CenterActions';
 import { CenterEvaluation } from './CenterEvaluation';
 import { CenterFacts } from './CenterFacts';
+import { CenterHeader } from './CenterHeader';
 import { CenterIntroduction } from './CenterIntroduction';
 import { CenterLocation } from './CenterLocation';
 import { CenterService } from './CenterService';
@@ -26,10 +26,7 @@ export function CenterDetailScreen({ route }) {
       <QueryState query={query}>
         {(center) => (
           <>
-            <Card>
-              <Heading variant="question" title={center.name} description={center.area} />
-              <CenterBadges center={center} />
-            </Card>
+            <CenterHeader center={center} />
             <CenterIntroduction center={center} />
             <CenterFacts center={center} />
             {center.types.map((type) => (

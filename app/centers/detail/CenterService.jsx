@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge, Button, Card, DetailRow, Heading, IconCircle } from '@/components';
 import { SERVICE_APPEARANCES } from '@/constants/serviceAppearances';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
+import { describeService } from '../format';
 
 /** One service with its capacity, its staff and a link to the cost calculator. */
 export function CenterService({
@@ -28,7 +29,7 @@ export function CenterService({
       <View className="flex-row items-center gap-3">
         {!isStacked && <IconCircle {...SERVICE_APPEARANCES[type]} size={48} />}
         <View className="flex-1">
-          <Heading title={serviceName} description={t(`costs.serviceDescriptions.${type}`)} />
+          <Heading title={serviceName} description={describeService(type)} />
         </View>
       </View>
       {hasDementiaUnit && (

@@ -11,7 +11,7 @@ export function PointSheet({ search, pin, onSelect, onClose }) {
   const query = useCenterSearch({ ...search, lat: pin.lat, lng: pin.lng, radiusKm: 0 });
 
   return (
-    <Sheet isVisible title={pin.label} onClose={onClose}>
+    <Sheet isVisible title={pin.area} onClose={onClose}>
       <QueryState query={query} skeletonCardCount={1}>
         {(centers) => (
           <View>

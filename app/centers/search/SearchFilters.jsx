@@ -2,6 +2,7 @@ import { SERVICE_TYPES } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components';
 import { SERVICE_APPEARANCES } from '@/constants/serviceAppearances';
+import { describeService } from '../format';
 import { ChoiceChip } from './ChoiceChip';
 import { RADIUS_OPTIONS_KM } from './filters';
 import { OriginChip } from './OriginChip';
@@ -42,7 +43,7 @@ export function SearchFilters({ origin, filters, onChange }) {
   const typeOptions = SERVICE_TYPES.map((type) => ({
     value: type,
     label: t(`serviceTypes.${type}`),
-    description: t(`costs.serviceDescriptions.${type}`),
+    description: describeService(type),
     ...SERVICE_APPEARANCES[type],
   }));
   const ratingOptions = MIN_RATING_OPTIONS.map((rating) => ({

@@ -6,7 +6,7 @@ import { PointSheet } from './PointSheet';
 import { useCenterPoints } from './useCenterSearch';
 
 const MIN_EXTENT_METERS = 1000;
-const EXTENT_MARGIN_RATIO = 1.25;
+const EXTENT_MARGIN_RATIO = 1.35;
 const UNBOUNDED_VISIBLE_POINT_COUNT = 6;
 
 /** Fits the radius if every center in it has a pin, and otherwise the nearest pins. */
@@ -30,6 +30,7 @@ export function SearchMap({ search, isInteractive, className, onOpenCenter, chil
     id: `${lat},${lng}`,
     lat,
     lng,
+    area,
     label: t('centers.map.pin', { area, count: centerCount }),
     isHighlighted: hasPartner,
   }));
