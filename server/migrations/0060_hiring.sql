@@ -18,8 +18,11 @@ CREATE TABLE job_posts (
   created_at timestamptz(3) NOT NULL
 );
 CREATE INDEX job_posts_center ON job_posts (center_id, status, created_at DESC, id DESC);
-CREATE INDEX job_posts_open ON job_posts (created_at DESC, id DESC) WHERE status = 'open';
-CREATE INDEX job_posts_open_area ON job_posts (area, service_type) WHERE status = 'open';
+-- The search indexes hold every filtered column, so a search reads only one page of rows.
+CREATE INDEX job_posts_open ON job_posts (created_at DESC, id DESC) INCLUDE (area, service_type)
+  WHERE status = 'open';
+CREATE INDEX job_posts_open_area ON job_posts (area, service_type) INCLUDE (created_at, id)
+  WHERE status = 'open';
 
 CREATE TABLE resumes (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -33,7 +36,8 @@ CREATE TABLE resumes (
   visible boolean NOT NULL,
   created_at timestamptz(3) NOT NULL
 );
-CREATE INDEX resumes_visible ON resumes (created_at DESC, id DESC) WHERE visible;
+CREATE INDEX resumes_visible ON resumes (created_at DESC, id DESC)
+  INCLUDE (years, areas, service_types) WHERE visible;
 -- Every search would scan the pending list that fastupdate keeps.
 CREATE INDEX resumes_visible_areas ON resumes USING gin (areas, service_types)
   WITH (fastupdate = off) WHERE visible;

@@ -37,11 +37,14 @@ export function listJobPostsByIds(database, jobPostIds) {
 export function searchOpenJobPosts(database, { areas, serviceTypes, after }) {
   return selectJobPosts(
     database,
-    `WHERE status = 'open'
-       AND ($1::text[] IS NULL OR area = ANY ($1))
-       AND ($2::text[] IS NULL OR service_type = ANY ($2))
-       AND ($3::timestamptz IS NULL OR (created_at, id) < ($3, $4))
-     ORDER BY created_at DESC, id DESC LIMIT $5`,
+    `WHERE id IN (
+       SELECT id FROM job_posts
+       WHERE status = 'open'
+         AND ($1::text[] IS NULL OR area = ANY ($1))
+         AND ($2::text[] IS NULL OR service_type = ANY ($2))
+         AND ($3::timestamptz IS NULL OR (created_at, id) < ($3, $4))
+       ORDER BY created_at DESC, id DESC LIMIT $5)
+     ORDER BY created_at DESC, id DESC`,
     [areas, serviceTypes, after.createdAt, after.id, PAGE_SIZE + 1],
   );
 }

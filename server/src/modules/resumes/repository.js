@@ -25,12 +25,14 @@ export async function listResumesWithPhone(database, workerIds) {
 /** An undefined `area` or `serviceType` does not filter. */
 export async function searchVisibleResumes(database, { area, serviceType, minYears, after }) {
   const { rows } = await database.query(
-    `SELECT * FROM resumes
-     WHERE visible AND years >= $3
-       AND ($1::text IS NULL OR areas @> ARRAY[$1])
-       AND ($2::text IS NULL OR service_types @> ARRAY[$2])
-       AND ($4::timestamptz IS NULL OR (created_at, id) < ($4, $5))
-     ORDER BY created_at DESC, id DESC LIMIT $6`,
+    `SELECT * FROM resumes WHERE id IN (
+       SELECT id FROM resumes
+       WHERE visible AND years >= $3
+         AND ($1::text IS NULL OR areas @> ARRAY[$1])
+         AND ($2::text IS NULL OR service_types @> ARRAY[$2])
+         AND ($4::timestamptz IS NULL OR (created_at, id) < ($4, $5))
+       ORDER BY created_at DESC, id DESC LIMIT $6)
+     ORDER BY created_at DESC, id DESC`,
     [area, serviceType, minYears, after.createdAt, after.id, PAGE_SIZE + 1],
   );
   return rows;
