@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '@/components';
 import { useCards, useSelectedCard } from '@/hooks/useCards';
-import { useCenter } from '../consoles/useCenter';
+import { useCenter } from '@/hooks/useCenter';
 import { RecordScreen } from '../consoles';
 import { MatchRequestForm } from './MatchRequestForm';
 

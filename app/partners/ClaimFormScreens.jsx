@@ -12,8 +12,8 @@ import {
   PhoneField,
   SegmentedControl,
 } from '@/components';
+import { useCenter } from '@/hooks/useCenter';
 import { submitClaim } from '@/services/partnerService';
-import { useCenter } from '../consoles/useCenter';
 import { buildServiceOption, FormScreen, RecordScreen, useServerForm } from '../consoles';
 
 const EMPTY_REGISTRATION = { name: '', institutionCode: '', address: null, types: [] };

@@ -20,6 +20,7 @@ test('match request', async ({ page }) => {
   await tapRadio(page, 'Home care');
   await tapButton(page, 'Send request');
   await captureScreen(page, 'matches/request-invalid');
+  await captureQueryStates(page, 'matches/request');
 });
 
 test('match detail', async ({ page }) => {
@@ -45,7 +46,6 @@ test('match detail', async ({ page }) => {
   await tapButton(page, 'Cancel request');
   await getButton(page, 'Find other centers').waitFor();
   await captureScreen(page, 'matches/detail-cancelled');
-  await captureQueryStates(page, 'matches/detail');
 });
 
 test("a center's requests", async ({ page }) => {
