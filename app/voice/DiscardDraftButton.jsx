@@ -19,6 +19,7 @@ export function DiscardDraftButton({ draftId, onDiscard }) {
       <Button
         variant="destructiveText"
         icon="trash-outline"
+        className="min-h-14"
         label={t('voice.draft.discard')}
         onPress={() => setIsConfirming(true)}
       />

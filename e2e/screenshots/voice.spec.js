@@ -26,6 +26,13 @@ async function captureRecording(page, name, seconds) {
   await captureScreen(page, name);
 }
 
+function simulateAppSwitch() {
+  for (const value of ['hidden', 'visible']) {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }
+}
+
 async function recordDescription(page) {
   await startRecording(page, PICTURE_HEADING);
   await advanceTimer(page, 50);
@@ -58,7 +65,10 @@ test('preparation and recording', async ({ page, context }) => {
   await tapButton(page, 'Close');
   await startRecording(page, PICTURE_HEADING);
   await captureRecording(page, 'voice/picture-recording', 12);
-  await advanceTimer(page, 38);
+  await page.evaluate(simulateAppSwitch);
+  await getText(page, 'interrupted the recording').waitFor();
+  await captureScreen(page, 'voice/interrupted');
+  await recordDescription(page);
   await getText(page, 'Did anyone else speak?').waitFor();
   await captureScreen(page, 'voice/review');
 });

@@ -21,7 +21,7 @@ async function renderResult(overrides) {
 test.each(VOICE_BANDS)('says that %s is not a diagnosis', async (estimate) => {
   await renderResult({ estimate });
 
-  expect(screen.getByText(/not a diagnosis\. A medical institution/)).toBeOnTheScreen();
+  expect(screen.getByText(/not a diagnosis\. See a medical institution/)).toBeOnTheScreen();
 });
 
 test('says that low does not rule out dementia', async () => {
@@ -35,6 +35,13 @@ test('explains a result that only the reading rate raised', async () => {
   await renderResult({ estimate: 'moderate', measurements });
 
   expect(screen.getByText(/but the reading was slow/)).toBeOnTheScreen();
+});
+
+test('explains a moderate result whose measurements are both in range', async () => {
+  const measurements = { meanPauseSeconds: 1.05, pauseRatio: 0.37, syllablesPerSecond: null };
+  await renderResult({ estimate: 'moderate', measurements });
+
+  expect(screen.getByText(/weighed together/)).toBeOnTheScreen();
 });
 
 test('shows a caution for a speech factor', async () => {

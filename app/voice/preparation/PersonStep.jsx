@@ -7,8 +7,8 @@ import { useToday } from '@/hooks/useToday';
 import { useVoiceResults } from '@/hooks/useVoiceResults';
 import { formatCardSummary } from '@/locales/format';
 import { StepScreen } from '../StepScreen';
-import { UnfinishedVoiceChecks } from '../UnfinishedVoiceChecks';
 import { VoiceIllustration } from '../VoiceIllustration';
+import { UnfinishedVoiceChecks } from './UnfinishedVoiceChecks';
 
 function PersonChoices({ cardId, onChange }) {
   const { t } = useTranslation();

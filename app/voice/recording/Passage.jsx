@@ -1,15 +1,20 @@
 import { READING_PASSAGES } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { Card, Text } from '@/components';
+import { useTextScale } from '@/hooks/useTextScale';
+import { TEXT_SCALES } from '@/stores/settingsStore';
 
-// Scrolling slows the reading, so the longer English passage gets a size at which it fits.
-const TEXT_VARIANTS = { ko: 'question', en: 'heading' };
+// Scrolling slows the reading, so the size depends on the passage's length and on the text scale.
+const REGULAR_VARIANTS = { ko: 'question', en: 'heading' };
+const LARGEST_SCALE_VARIANTS = { ko: 'body', en: 'secondary' };
 
 export function Passage() {
   const { language } = useTranslation().i18n;
+  const variants =
+    useTextScale() >= TEXT_SCALES.largest ? LARGEST_SCALE_VARIANTS : REGULAR_VARIANTS;
   return (
     <Card>
-      <Text variant={TEXT_VARIANTS[language]} isBold={false}>
+      <Text variant={variants[language]} isBold={false}>
         {READING_PASSAGES[language].sentences.join(' ')}
       </Text>
     </Card>

@@ -1,11 +1,13 @@
 import { skipVoiceReading, VOICE_METHOD } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, Chip } from '@/components';
+import { Button, Card, Chip, IconButton } from '@/components';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { PermissionDeniedStep } from '../PermissionDeniedStep';
 import { getProgress } from '../progress';
 import { StepScreen } from '../StepScreen';
 import { formatTopics, TopicRows } from '../TopicRows';
 import { useVoiceDrafts } from '../useVoiceDrafts';
+import { VoiceIllustration } from '../VoiceIllustration';
 import { Passage } from './Passage';
 import { Picture } from './Picture';
 import { RecordingControls } from './RecordingControls';
@@ -17,9 +19,27 @@ const ROOM_TOPICS = [
   { messageKey: 'voice.room.distance', icon: 'phone-portrait', tone: 'green' },
 ];
 
+function RoomGuide() {
+  return (
+    <>
+      <Card>
+        <VoiceIllustration variant="quiet" height={96} />
+      </Card>
+      <TopicRows topics={ROOM_TOPICS} />
+    </>
+  );
+}
+
+function RestartButton({ onPress }) {
+  const { t } = useTranslation();
+  const Control = useIsStackedLayout() ? IconButton : Chip;
+  return <Control icon="refresh" label={t('voice.recording.restart')} onPress={onPress} />;
+}
+
 /** Records `part`. `onClose` returns to the review when the user repeats a part from there. */
 export function RecordingStep({ draftId, part, onClose }) {
   const { t, i18n } = useTranslation();
+  const isStacked = useIsStackedLayout();
   const { savePart, updateDraft } = useVoiceDrafts();
   const partRecorder = usePartRecorder({
     maxSeconds: VOICE_METHOD.durations[part].maxSeconds,
@@ -37,23 +57,24 @@ export function RecordingStep({ draftId, part, onClose }) {
   }
 
   const isMicrophoneActive = phase === 'recording' || phase === 'busy';
+  // With large text, the passage or the picture needs the whole screen during recording.
+  const showsHeading = !(isMicrophoneActive && isStacked && part !== 'ambientAudio');
   const controls = <RecordingControls part={part} {...partRecorder} />;
-  // This replaces the read-aloud button, whose speech would be recorded.
-  const restartChip = (
-    <Chip label={t('voice.recording.restart')} onPress={() => discardRecording()} />
-  );
 
   return (
     <StepScreen
-      heading={t(`voice.parts.${part}.heading`)}
+      heading={showsHeading && t(`voice.parts.${part}.heading`)}
       description={t(`voice.parts.${part}.description`)}
       spokenText={part === 'ambientAudio' && formatTopics(t, ROOM_TOPICS)}
-      progress={getProgress(part)}
+      progress={showsHeading && getProgress(part)}
       footer={controls}
       onBack={onClose}
-      {...(isMicrophoneActive && { headerAction: restartChip })}
+      // This replaces the read-aloud button, whose speech would be recorded.
+      {...(isMicrophoneActive && {
+        headerAction: <RestartButton onPress={() => discardRecording()} />,
+      })}
     >
-      {part === 'ambientAudio' && <TopicRows topics={ROOM_TOPICS} />}
+      {part === 'ambientAudio' && <RoomGuide />}
       {part === 'readingAudio' && <Passage />}
       {part === 'readingAudio' && !isMicrophoneActive && (
         <Button variant="text" label={t('voice.recording.skipReading')} onPress={skipReading} />

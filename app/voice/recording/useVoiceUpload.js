@@ -44,7 +44,10 @@ export function useVoiceUpload(draftId) {
     onError(uploadError) {
       if (!isQualityFailure(uploadError)) return;
       const [[part, reason]] = Object.entries(uploadError.fieldErrors);
-      updateDraft(draftId, (draft) => applyVoiceFailure(draft, { part, reason }));
+      // An earlier upload that was still in flight can have reported the same failure.
+      updateDraft(draftId, (draft) =>
+        draft.failure ? draft : applyVoiceFailure(draft, { part, reason }),
+      );
     },
   });
 

@@ -55,8 +55,8 @@ export function BandCard({ result }) {
         </Text>
       </View>
       <BandScale estimate={estimate} />
-      <Text>{getBandExplanation(t, result)}</Text>
       <Notice tone="purple" title={t('voice.notice')} />
+      <Text>{getBandExplanation(t, result)}</Text>
     </Card>
   );
 }

@@ -1,12 +1,13 @@
 import {
   compareWithVoiceReference,
+  getPauseBand,
   isSlowReading,
   VOICE_METHOD,
   VOICE_REFERENCE_RANGES,
 } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Divider, Heading, Text } from '@/components';
+import { Badge, Card, Divider, Heading, Notice, Text } from '@/components';
 import { formatMeasurement } from './formatMeasurement';
 import { RangeBar } from './RangeBar';
 
@@ -77,6 +78,14 @@ function ReadingMeasurement({ measurements, language }) {
   );
 }
 
+/** True if the pauses raise the band although neither measurement is above its range. */
+function needsCombinationNote(measurements) {
+  const isAnyAboveRange = Object.keys(VOICE_REFERENCE_RANGES).some(
+    (name) => compareWithVoiceReference(name, measurements[name]) === 'above',
+  );
+  return !isAnyAboveRange && getPauseBand(measurements) !== 'low';
+}
+
 export function MeasurementsCard({ measurements, language }) {
   const { t } = useTranslation();
   return (
@@ -90,6 +99,7 @@ export function MeasurementsCard({ measurements, language }) {
       <PauseMeasurement name="pauseRatio" value={measurements.pauseRatio} />
       <Divider />
       <ReadingMeasurement measurements={measurements} language={language} />
+      {needsCombinationNote(measurements) && <Notice message={t('voice.measurements.combined')} />}
     </Card>
   );
 }

@@ -14,6 +14,8 @@ const LIMITS = {
   fields: 20,
   fieldSize: 100,
 };
+const MAX_FIELD_AND_HEADER_BYTES = 65_536;
+const MAX_BODY_BYTES = LIMITS.files * LIMITS.fileSize + MAX_FIELD_AND_HEADER_BYTES;
 const hasValidFields = compileSchema(uploadFieldsSchema);
 
 async function readParts(request) {
@@ -25,6 +27,8 @@ async function readParts(request) {
       else fields.append(part.fieldname, part.value);
     }
   } catch (error) {
+    // An unread remainder would block the next request on the same connection.
+    request.raw.unpipe().resume();
     // The parser reports a malformed body with an error that has no status code.
     throw error.statusCode ? error : new ApiError(400, 'bad_request', error.message);
   }
@@ -33,6 +37,13 @@ async function readParts(request) {
 
 /** Returns the validated multipart body. The audio stays in memory. */
 export async function readUpload(request) {
+  if (Number(request.headers['content-length']) > MAX_BODY_BYTES) {
+    throw new ApiError(
+      413,
+      'payload_too_large',
+      `A part holds at most ${MAX_VOICE_PART_BYTES} bytes`,
+    );
+  }
   const { files, fields } = await readParts(request);
   assertValid({
     ...validateVoiceConsent({ hasVoiceConsent: fields.get('hasVoiceConsent') === 'true' }),

@@ -1,11 +1,10 @@
 import { getVoiceDraftStep } from '@naranhi/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, ButtonRow, Card, Heading } from '@/components';
 import { hasRecordings } from '@/stores/voiceDraftStore';
-import { DiscardDraftButton } from './DiscardDraftButton';
-import { usePersonName } from './usePersonName';
-import { useVoiceDrafts } from './useVoiceDrafts';
+import { DiscardDraftButton } from '../DiscardDraftButton';
+import { usePersonName } from '../usePersonName';
+import { useVoiceDrafts } from '../useVoiceDrafts';
 
 function DraftCard({ draft, onOpen }) {
   const { t } = useTranslation();
@@ -33,10 +32,8 @@ function DraftCard({ draft, onOpen }) {
 
 /** A card for each voice check whose recordings are still on the device. */
 export function UnfinishedVoiceChecks({ onOpen }) {
-  const navigation = useNavigation();
   const { drafts } = useVoiceDrafts();
-  const openDraft = onOpen ?? ((draftId) => navigation.navigate('VoiceRecording', { draftId }));
   return drafts
     .filter(hasRecordings)
-    .map((draft) => <DraftCard key={draft.id} draft={draft} onOpen={openDraft} />);
+    .map((draft) => <DraftCard key={draft.id} draft={draft} onOpen={onOpen} />);
 }
