@@ -7,6 +7,7 @@ import { useMatches } from '@/hooks/useMatches';
 import { useTestResults } from '@/hooks/useTestResults';
 import { useToday } from '@/hooks/useToday';
 import { formatMonthDay } from '@/locales/format';
+import { formatEstimate } from '../assessments/results/estimateText';
 import { getTabRoute } from '../navigation/tabRoute';
 
 const getStatusRoute = ({ applicationId }) => ['ApplicationStatus', { applicationId }];
@@ -56,26 +57,28 @@ export function useSuggestions(card) {
     testResults: filterByCard(useTestResults()),
   });
 
-  return suggestions.map(({ kind, applicationId, estimate, closingDate, daysUntilClosing }) => {
-    const { icon, tone, getRoute } = ACTIONS_BY_KIND[kind];
-    const hasEstimatedGrade = estimate && estimate !== 'none';
-    return {
-      id: applicationId ?? kind,
-      kind,
-      icon,
-      tone,
-      title: t(`suggestions.${kind}.title`),
-      description: hasEstimatedGrade
-        ? t('suggestions.estimateDescription', { grade: t(`grades.${estimate}`) })
-        : t(`suggestions.${kind}.description`, {
-            date: closingDate && formatMonthDay(closingDate),
-            count: daysUntilClosing,
-          }),
-      actionLabel: t(`suggestions.${kind}.action`),
-      onPress() {
-        selectCard(card.id);
-        navigation.navigate(...getRoute({ cardId: card.id, applicationId }));
-      },
-    };
-  });
+  return suggestions.map(
+    ({ kind, applicationId, detailedResult, closingDate, daysUntilClosing }) => {
+      const { icon, tone, getRoute } = ACTIONS_BY_KIND[kind];
+      const hasEstimatedGrade = detailedResult && detailedResult.estimate !== 'none';
+      return {
+        id: applicationId ?? kind,
+        kind,
+        icon,
+        tone,
+        title: t(`suggestions.${kind}.title`),
+        description: hasEstimatedGrade
+          ? t('suggestions.estimateDescription', { estimate: formatEstimate(t, detailedResult) })
+          : t(`suggestions.${kind}.description`, {
+              date: closingDate && formatMonthDay(closingDate),
+              count: daysUntilClosing,
+            }),
+        actionLabel: t(`suggestions.${kind}.action`),
+        onPress() {
+          selectCard(card.id);
+          navigation.navigate(...getRoute({ cardId: card.id, applicationId }));
+        },
+      };
+    },
+  );
 }

@@ -29,7 +29,7 @@ function suggestWithoutGrade({ isExpired, hasOpenApplication, testResults, detai
   return [
     !hasOpenApplication('first') && {
       kind: isExpired ? 'reapply' : 'apply',
-      estimate: detailedResult?.estimate,
+      detailedResult,
     },
     testResults.length === 0 && { kind: 'takeQuickTest' },
     testResults.length > 0 && !detailedResult && { kind: 'takeDetailedTest' },
@@ -44,7 +44,7 @@ function suggestWithGrade({ card, renewalWindow, hasOpenApplication, matches, de
     renewalKind && !hasOpenApplication('renewal') && { kind: renewalKind, ...renewalWindow },
     !renewalWindow && { kind: 'addExpiry' },
     isEstimateMoreSevere &&
-      !hasOpenApplication('change') && { kind: 'changeGrade', estimate: detailedResult.estimate },
+      !hasOpenApplication('change') && { kind: 'changeGrade', detailedResult },
     !matches.some(({ status }) => ['requested', 'accepted'].includes(status)) && {
       kind: 'findCenters',
     },
