@@ -2,7 +2,7 @@ import { PRICED_SERVICE_TYPES, PRICED_SERVICES } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider, IconButton, SelectField, Stepper } from '@/components';
-import { SERVICE_ICONS } from './serviceIcons';
+import { SERVICE_APPEARANCES } from '@/constants/serviceAppearances';
 import { createService } from './useCarePlan';
 
 function FeeVariantField({ service: { serviceType, feeVariant }, onChange }) {
@@ -36,7 +36,7 @@ export function ServiceFields({ service, number, onChange, onRemove, children })
     value,
     label: t(`serviceTypes.${value}`),
     description: t(`costs.serviceDescriptions.${value}`),
-    ...SERVICE_ICONS[value],
+    ...SERVICE_APPEARANCES[value],
   }));
 
   return (
@@ -45,7 +45,7 @@ export function ServiceFields({ service, number, onChange, onRemove, children })
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
           <SelectField
-            icon={`${SERVICE_ICONS[serviceType].icon}-outline`}
+            icon={`${SERVICE_APPEARANCES[serviceType].icon}-outline`}
             label={number ? t('costs.numberedService', { number }) : t('costs.service')}
             options={typeOptions}
             value={serviceType}

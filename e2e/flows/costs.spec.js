@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { API_URL } from '../support/addresses.js';
 import { createCard, createUser } from '../support/api.js';
 import { getButton, getInput, getText, navigateTo, openApp, tapButton } from '../support/app.js';
+import { test } from '../support/twoDevices.js';
 
 async function openAppIn2027(page, user) {
   await page.clock.setSystemTime('2027-01-09T03:00:00Z');
@@ -28,9 +29,8 @@ test("acceptance 4: grade 3 home care, 20 days at 3 hours, has a user's share of
 
 test("an operator's correction reaches a phone, and stays there without a server", async ({
   page,
-  browser,
+  otherPage: operatorPage,
 }) => {
-  const operatorPage = await browser.newPage();
   await openApp(operatorPage, await createUser('operator'));
   await navigateTo(operatorPage, 'FeeTables');
   await tapButton(operatorPage, /^2027 fees/);
@@ -38,7 +38,6 @@ test("an operator's correction reaches a phone, and stays there without a server
   await getInput(operatorPage, 'Grade 3').fill('70,000원');
   await tapButton(operatorPage, 'Save');
   await getText(operatorPage, 'Fees saved.').waitFor();
-  await operatorPage.close();
 
   await openAppIn2027(page, await createUser());
   await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('groupHome'));

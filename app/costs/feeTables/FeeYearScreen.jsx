@@ -1,15 +1,19 @@
-import { FEE_STATUSES, flattenFees } from '@naranhi/domain';
+import { FEE_STATUSES, flattenFees, PRICED_SERVICE_TYPES } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, QueryState, RowGroup, Screen, SegmentedControl } from '@/components';
+import { SERVICE_APPEARANCES } from '@/constants/serviceAppearances';
 import { useToast } from '@/contexts/ToastContext';
 import { formatWon } from '@/locales/format';
 import { updateFeeTable } from '@/services/feeService';
-import { SERVICE_ICONS } from '../serviceIcons';
 import { useFeeTable, useFeeTableMutation } from '../useFeeTables';
 import { getSectionLabel } from './feeLabels';
 import { MissingFeesBadge } from './MissingFeesBadge';
 
-const SECTION_ICONS = { monthlyCap: { icon: 'speedometer', tone: 'green' }, ...SERVICE_ICONS };
+const SECTIONS = ['monthlyCap', ...PRICED_SERVICE_TYPES];
+const SECTION_APPEARANCES = {
+  monthlyCap: { icon: 'speedometer', tone: 'green' },
+  ...SERVICE_APPEARANCES,
+};
 
 function formatAmountRange(sectionFees) {
   const amounts = Object.values(flattenFees(sectionFees)).filter((amount) => amount !== null);
@@ -54,10 +58,10 @@ export function FeeYearScreen({ navigation, route }) {
           <>
             <StatusField feeTable={feeTable} />
             <RowGroup>
-              {Object.entries(SECTION_ICONS).map(([section, iconProps]) => (
+              {SECTIONS.map((section) => (
                 <ListRow
                   key={section}
-                  {...iconProps}
+                  {...SECTION_APPEARANCES[section]}
                   title={getSectionLabel(t, section)}
                   description={formatAmountRange(feeTable.fees[section])}
                   onPress={() => navigation.navigate('FeeEditor', { year, section })}
