@@ -34,7 +34,7 @@ test('follow-up: from the receipt call to a grade on the card and Find centers',
     await tapButton(page, 'Next');
     await tapButton(page, 'Send by fax');
     await expect(getHeading(page, 'Your fax was delivered')).toBeVisible();
-    await tapButton(page, 'Back');
+    await tapButton(page, 'Back to the application');
     await expect(getButton(page, "Doctor's note, done. Delivered by fax")).toBeVisible();
   });
 

@@ -61,7 +61,7 @@ export function BranchNumbersScreen({ navigation }) {
         <Card spacing="rows">
           <ListRow
             title={route.districtName}
-            description={`${route.branchName} · ${formatPhone(route.faxNumber)}`}
+            description={`${formatPhone(route.faxNumber)} · ${route.branchName}`}
             onPress={() =>
               navigation.navigate('BranchNumberEditor', { regionCode: route.regionCode })
             }

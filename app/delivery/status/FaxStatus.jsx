@@ -9,22 +9,35 @@ import { StatusLayout } from './StatusLayout';
 import { Timeline } from './Timeline';
 import { getDraftRoute, useReturnToDraft } from './useReturnToDraft';
 
+/** Leads from a draft to its form, or from a delivered doctor's note to its application. */
+function ContinueButton({ delivery }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openDraft = () => navigation.replace(...getDraftRoute(delivery));
+
+  function openParent() {
+    const { routes, index } = navigation.getState();
+    const isParentBelow = routes[index - 1]?.params?.applicationId === delivery.parentId;
+    if (isParentBelow) navigation.goBack();
+    else navigation.replace('ApplicationStatus', { applicationId: delivery.parentId });
+  }
+
+  return delivery.status === 'draft' ? (
+    <Button label={t('delivery.resumeDraft')} onPress={openDraft} />
+  ) : (
+    <Button label={t('delivery.viewParent')} onPress={openParent} />
+  );
+}
+
 /** A fax on its way, a delivered doctor's note, or a fax that has returned to a draft. */
 export function FaxStatus({ deliveryQuery }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const cancellation = useReturnToDraft();
   const [isConfirming, setIsConfirming] = useState(false);
   const delivery = deliveryQuery.data;
   const { applicationId, parentId, status, pageCount, erasedAt, isCardDeleted } = delivery;
   const isInProgress = isDeliveryInProgress(delivery);
 
-  const resumeButton = (
-    <Button
-      label={t('delivery.resumeDraft')}
-      onPress={() => navigation.replace(...getDraftRoute(delivery))}
-    />
-  );
   const cancelButton = (
     <Button
       variant="secondary"
@@ -36,7 +49,7 @@ export function FaxStatus({ deliveryQuery }) {
   return (
     <StatusLayout
       deliveryQuery={deliveryQuery}
-      primaryButton={status === 'draft' && resumeButton}
+      primaryButton={!isInProgress && <ContinueButton delivery={delivery} />}
       secondaryButton={status === 'queued' && !isCardDeleted && cancelButton}
     >
       {isInProgress && <Notice icon="notifications-outline" message={t('delivery.leaveHint')} />}

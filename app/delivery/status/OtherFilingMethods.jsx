@@ -12,6 +12,8 @@ export function OtherFilingMethods({ delivery }) {
   const { linking } = useAdapters();
   const { showError } = useToast();
   const callPhone = usePhoneCall();
+  const callKey =
+    delivery.failureReason === 'outcomeUnknown' ? 'askDescription' : 'callDescription';
 
   return (
     <Card spacing="none" className="px-5 pb-2 pt-5">
@@ -20,7 +22,7 @@ export function OtherFilingMethods({ delivery }) {
         icon="call"
         tone="green"
         title={t('common.callInsurer')}
-        description={t('delivery.otherMethods.callDescription', { phone: INSURER_PHONE })}
+        description={t(`delivery.otherMethods.${callKey}`, { phone: INSURER_PHONE })}
         onPress={() => callPhone(INSURER_PHONE)}
       />
       <Divider />

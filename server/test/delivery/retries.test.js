@@ -101,6 +101,14 @@ test('returns an erased failure to a draft that keeps the other fields', async (
   assert.deepEqual([status, formData.applicant.name], ['draft', '김순자']);
 });
 
+test('keeps the erasure mark on the draft, so that the form asks for the erased values', async () => {
+  const { client, url } = await createErasedFailure();
+
+  await client.post(`${url}/return-to-draft`);
+
+  assert.equal((await client.get(url)).json().erasedAt, server.clock.now().toISOString());
+});
+
 test('never dials a queued application that was cancelled', async () => {
   const { client, url } = await createApplicationWithStatus(server, 'queued');
 

@@ -7,15 +7,13 @@ import { createApplicationWithStatus, startDeliveryServer } from '../support/del
 
 const server = await startDeliveryServer();
 
-async function createSentRenewal() {
-  const { client, cardId, url } = await createApplicationWithStatus(server, 'sent', {
-    type: 'renewal',
-  });
+async function createSentApplication(overrides = { type: 'renewal' }) {
+  const { client, cardId, url } = await createApplicationWithStatus(server, 'sent', overrides);
   return {
     client,
     cardId,
-    putDecision: (overrides) =>
-      client.put(`${url}/decision`, buildDecisionFields('2027-01-09', overrides)),
+    putDecision: (fields) =>
+      client.put(`${url}/decision`, buildDecisionFields('2027-01-09', fields)),
     async readCardGrade() {
       const { grade, gradeExpiry } = (await client.get(`/cards/${cardId}`)).json();
       return { grade, gradeExpiry };
@@ -24,7 +22,7 @@ async function createSentRenewal() {
 }
 
 test('a grant updates the card', async () => {
-  const { putDecision, readCardGrade } = await createSentRenewal();
+  const { putDecision, readCardGrade } = await createSentApplication();
 
   await putDecision({ grade: '2', gradeExpiry: '2031.3.10' });
 
@@ -32,15 +30,26 @@ test('a grant updates the card', async () => {
 });
 
 test('a grant without an expiry date clears the old date', async () => {
-  const { putDecision, readCardGrade } = await createSentRenewal();
+  const { putDecision, readCardGrade } = await createSentApplication();
 
   await putDecision({ grade: '2', gradeExpiry: '' });
 
   assert.deepEqual(await readCardGrade(), { grade: '2', gradeExpiry: null });
 });
 
+test('a granted benefit change without an expiry date keeps the date on the card', async () => {
+  const { putDecision, readCardGrade } = await createSentApplication({
+    type: 'change',
+    changeType: 'benefit',
+  });
+
+  await putDecision({ grade: '3', gradeExpiry: '' });
+
+  assert.deepEqual(await readCardGrade(), RENEWABLE_GRADE);
+});
+
 test('a grant needs a grade', async () => {
-  const { putDecision } = await createSentRenewal();
+  const { putDecision } = await createSentApplication();
 
   const response = await putDecision({ grade: null });
 
@@ -48,7 +57,7 @@ test('a grant needs a grade', async () => {
 });
 
 test('a refusal leaves the card unchanged', async () => {
-  const { putDecision, readCardGrade } = await createSentRenewal();
+  const { putDecision, readCardGrade } = await createSentApplication();
 
   await putDecision({ decision: 'refused' });
 
@@ -56,7 +65,7 @@ test('a refusal leaves the card unchanged', async () => {
 });
 
 test('the application list shows the decision', async () => {
-  const { client, putDecision } = await createSentRenewal();
+  const { client, putDecision } = await createSentApplication();
 
   await putDecision({ decision: 'refused' });
 
@@ -64,7 +73,7 @@ test('the application list shows the decision', async () => {
 });
 
 test("correcting a grant to a refusal restores the card's earlier grade", async () => {
-  const { putDecision, readCardGrade } = await createSentRenewal();
+  const { putDecision, readCardGrade } = await createSentApplication();
   await putDecision({ grade: '1' });
   await putDecision({ grade: '2' });
 
@@ -74,7 +83,7 @@ test("correcting a grant to a refusal restores the card's earlier grade", async 
 });
 
 test('correcting an old grant leaves a newer grade on the card', async () => {
-  const { client, cardId, putDecision, readCardGrade } = await createSentRenewal();
+  const { client, cardId, putDecision, readCardGrade } = await createSentApplication();
   const newerGrade = { grade: '1', gradeExpiry: '2032-01-01' };
   await putDecision({ grade: '4' });
   await client.put(`/cards/${cardId}`, buildCardFields(newerGrade));

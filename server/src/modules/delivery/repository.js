@@ -63,7 +63,7 @@ export async function resetToDraft(transaction, { applicationId, updatedAt }) {
   await transaction.query(
     `WITH delivery AS (DELETE FROM deliveries WHERE application_id = $1),
        packet AS (DELETE FROM packets WHERE application_id = $1)
-     UPDATE applications SET status = 'draft', finished_at = NULL, erased_at = NULL, updated_at = $2
+     UPDATE applications SET status = 'draft', finished_at = NULL, updated_at = $2
      WHERE id = $1`,
     [applicationId, updatedAt],
   );

@@ -37,14 +37,16 @@ export function updateFollowUp({ database }, key, changes) {
   });
 }
 
-function applyDecision(followUp, fields, card) {
+function applyDecision(followUp, fields, { card, changeType }) {
   const isGranted = fields.decision === 'granted';
+  // Every other grant starts a new validity period, which makes the card's date obsolete.
+  const defaultExpiry = changeType === 'benefit' ? card.gradeExpiry : null;
   return {
     ...followUp,
     decision: fields.decision,
     decisionDate: parseDate(fields.decisionDate),
     grade: isGranted ? fields.grade : null,
-    gradeExpiry: isGranted ? parseDate(fields.gradeExpiry ?? '') : null,
+    gradeExpiry: isGranted ? (parseDate(fields.gradeExpiry ?? '') ?? defaultExpiry) : null,
     ...(followUp.decision !== 'granted' && {
       previousGrade: card.grade,
       previousGradeExpiry: card.gradeExpiry,
@@ -72,7 +74,10 @@ export function recordDecision({ database, clock }, key, fields) {
     assertValid(validateDecision(fields, { sentDate, today: getSeoulDate(clock.now()) }));
 
     const card = await getCard(transaction, delivery);
-    const followUp = applyDecision(earlierFollowUp, fields, card);
+    const followUp = applyDecision(earlierFollowUp, fields, {
+      card,
+      changeType: delivery.changeType,
+    });
     await repository.saveFollowUpRow(transaction, followUp);
     if (!isGrantSuperseded(earlierFollowUp, card)) {
       await updateCardGrade(transaction, { cardId: card.id, ...getResultingCardGrade(followUp) });
