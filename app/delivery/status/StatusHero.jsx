@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, IconCircle, Text } from '@/components';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatDate } from '@/locales/format';
+import { StatusCard } from '../../consoles/StatusCard';
 import { describeDeliveryState } from '../deliveryText';
 
 function describeDecision({ decision, grade, gradeExpiry }, t) {
@@ -26,22 +25,10 @@ function describeDecision({ decision, grade, gradeExpiry }, t) {
 
 export function StatusHero({ delivery, followUp }) {
   const { t } = useTranslation();
-  const { icon, tone, title, description } = followUp?.decision
+  const summary = followUp?.decision
     ? describeDecision(followUp, t)
     : describeDeliveryState(delivery, t);
-  useAnnouncement(title);
+  useAnnouncement(summary.title);
 
-  return (
-    <Card spacing="compact" className="items-center">
-      <IconCircle icon={icon} tone={tone} size={76} />
-      <View className="w-full gap-1">
-        <Text variant="question" role="heading" className="text-center">
-          {title}
-        </Text>
-        <Text variant="secondary" color="gray" className="text-center">
-          {description}
-        </Text>
-      </View>
-    </Card>
-  );
+  return <StatusCard {...summary} />;
 }
