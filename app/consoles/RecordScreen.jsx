@@ -13,15 +13,20 @@ export function RecordScreen({
   children,
 }) {
   const record = query.error?.status === 404 ? undefined : query.data;
+
+  // The key scrolls to the top, where a changed status appears.
   return (
-    <Screen
-      title={title}
-      headerAction={record && renderHeaderAction?.(record)}
-      footer={record && renderFooter?.(record)}
-      onRefresh={query.refetch}
-    >
-      <QueryState query={query}>{children}</QueryState>
+    <>
+      <Screen
+        key={record?.status}
+        title={title}
+        headerAction={record && renderHeaderAction?.(record)}
+        footer={record && renderFooter?.(record)}
+        onRefresh={query.refetch}
+      >
+        <QueryState query={query}>{children}</QueryState>
+      </Screen>
       {sheetProps && <ConfirmSheet {...sheetProps} />}
-    </Screen>
+    </>
   );
 }

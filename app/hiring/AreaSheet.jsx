@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Chip, ChoiceList, QueryPlaceholder, SegmentedControl, Sheet } from '@/components';
+import { Chip, QueryPlaceholder, Sheet } from '@/components';
+import { AreaGrid } from './AreaGrid';
 import { useAreas } from './queries';
 
 function AreaChoices({ districts, initialProvince, value, onSelect }) {
@@ -11,7 +12,7 @@ function AreaChoices({ districts, initialProvince, value, onSelect }) {
   if (!province) {
     const provinces = [...new Set(districts.map((district) => district.province))];
     return (
-      <SegmentedControl
+      <AreaGrid
         label={t('areas.provinceLabel')}
         options={provinces.map((name) => ({ value: name, label: name }))}
         onChange={setProvince}
@@ -21,8 +22,7 @@ function AreaChoices({ districts, initialProvince, value, onSelect }) {
 
   const options = districts
     .filter((district) => district.province === province)
-    .map(({ regionCode, district }) => ({ value: regionCode, label: district || province }))
-    .sort((first, second) => (first.label < second.label ? -1 : 1));
+    .map(({ regionCode, district }) => ({ value: regionCode, label: district || province }));
   return (
     <>
       <View className="flex-row">
@@ -33,7 +33,7 @@ function AreaChoices({ districts, initialProvince, value, onSelect }) {
           onPress={() => setProvince(null)}
         />
       </View>
-      <ChoiceList label={province} options={options} value={value} onChange={onSelect} />
+      <AreaGrid label={province} options={options} value={value} onChange={onSelect} />
     </>
   );
 }

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Heading, ListRow, ReadAloudButton, RowGroup, Text } from '@/components';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { buildServiceOption, FactRow, formatWeekdays } from '../consoles';
 import { formatPay, formatShift, formatShiftTime } from './labels';
 
 /** `children` go below the first card. */
 export function JobPostDetails({ post, children }) {
   const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
   const { label, icon } = buildServiceOption(post.serviceType);
   const weeklyHours = t('jobs.weeklyHours', { hours: post.hoursPerWeek });
 
@@ -16,7 +18,7 @@ export function JobPostDetails({ post, children }) {
         <Text variant="heading" color="white" role="heading">
           {post.title}
         </Text>
-        <Text variant="title" color="white">
+        <Text variant={isStacked ? 'question' : 'title'} color="white">
           {formatPay(post)}
         </Text>
       </Card>

@@ -41,7 +41,7 @@ function ProfileForm({ profile }) {
         <FormField
           control={control}
           name="hours"
-          icon="time-outline"
+          multiline
           label={t('centerProfile.hours')}
           placeholder={t('centerProfile.hoursPlaceholder')}
         />

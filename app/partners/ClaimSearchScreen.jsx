@@ -1,17 +1,20 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, EmptyState, Heading, ListRow, ListScreen } from '@/components';
+import { Button, Card, ChipRow, EmptyState, Heading, ListRow, ListScreen } from '@/components';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { searchCenters } from '@/services/centerService';
 import { NameSearchField, useNameSearch } from '../consoles';
+import { AreaChip } from '../hiring/filterChips';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
 export function ClaimSearchScreen({ navigation }) {
   const { t } = useTranslation();
   const { name, fieldProps } = useNameSearch();
+  const [regionCode, setRegionCode] = useState(null);
   const query = usePagedQuery({
-    queryKey: ['centers', 'byName', name],
-    fetchPage: (cursor) => (name ? searchCenters({ name, cursor }) : EMPTY_PAGE),
+    queryKey: ['centers', 'byName', name, regionCode],
+    fetchPage: (cursor) => (name ? searchCenters({ name, regionCode, cursor }) : EMPTY_PAGE),
   });
   const emptyStateName = name ? 'noResults' : 'noQuery';
 
@@ -23,6 +26,9 @@ export function ClaimSearchScreen({ navigation }) {
         <>
           <Heading variant="question" title={t('claims.searchQuestion')} />
           <NameSearchField {...fieldProps} />
+          <ChipRow>
+            <AreaChip value={regionCode} onChange={setRegionCode} />
+          </ChipRow>
         </>
       }
       renderItem={(center) => (

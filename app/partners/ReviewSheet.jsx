@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceList, ConfirmSheet } from '@/components';
 
 /** A ConfirmSheet that passes a reason to `onConfirm` if `action` needs one. */
-export function ReviewSheet({ action, onConfirm, ...sheetProps }) {
+export function ReviewSheet({ action, error, onConfirm, ...sheetProps }) {
   const { t } = useTranslation();
   const [reason, setReason] = useState();
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -17,13 +17,16 @@ export function ReviewSheet({ action, onConfirm, ...sheetProps }) {
   }
 
   return (
-    <ConfirmSheet onConfirm={submitReview} {...sheetProps}>
+    <ConfirmSheet
+      error={isSubmitted && isReasonMissing ? { code: 'claim_reason_required' } : error}
+      onConfirm={submitReview}
+      {...sheetProps}
+    >
       {reasons && (
         <ChoiceList
           label={t('partners.reason')}
           options={reasons.map((value) => ({ value, label: t(`claims.reasons.${value}`) }))}
           value={reason}
-          errorCode={isSubmitted && isReasonMissing ? 'selection_required' : null}
           onChange={setReason}
         />
       )}

@@ -1,4 +1,5 @@
 import { test } from '@playwright/test';
+import { TEST_PHONES_BY_ROLE } from '../../server/dev/testLogins.js';
 import { createUser } from '../support/api.js';
 import {
   getButton,
@@ -72,14 +73,30 @@ test("a center's posts and offers", async ({ page }) => {
 });
 
 test('worker search', async ({ page }) => {
-  const { partner, worker } = await createOfferHistory();
-  await openApp(page, partner);
+  await openApp(page, await createUser('center', TEST_PHONES_BY_ROLE.center));
   await tapTab(page, 'Workers');
-  await getButton(page, /이정숙/)
-    .first()
-    .waitFor();
+  await getButton(page, /이정숙/).waitFor();
   await captureScreen(page, 'workers/list');
 
+  await tapButton(page, 'Service');
+  await tapRadio(page, 'Short stay');
+  await getButton(page, 'Clear filters').waitFor();
+  await captureScreen(page, 'workers/empty');
+});
+
+test('job list', async ({ page }) => {
+  await openApp(page, await createWorker({ areas: ['52111'], visible: false }));
+  await getButton(page, /₩/).first().waitFor();
+  await captureScreen(page, 'jobs/list');
+
+  await getButton(page, /₩/).first().click();
+  await captureScreen(page, 'jobs/detail');
+  await captureQueryStates(page, 'jobs/detail');
+});
+
+test('worker detail', async ({ page }) => {
+  const { partner, worker } = await createOfferHistory();
+  await openApp(page, partner);
   await navigateTo(page, 'WorkerDetail', { resumeId: worker.resume.id });
   await getButton(page, /Awaiting reply/).waitFor();
   await captureScreen(page, 'workers/detail');
@@ -119,16 +136,9 @@ test('résumé editor', async ({ page }) => {
   await captureScreen(page, 'resume/step-5');
 });
 
-test("a care worker's jobs, offers and résumé", async ({ page }) => {
+test("a care worker's offers and résumé", async ({ page }) => {
   const { partner, worker, sentOffer } = await createOfferHistory();
   await openApp(page, worker);
-  await getButton(page, /₩/).first().waitFor();
-  await captureScreen(page, 'jobs/list');
-
-  await getButton(page, /₩/).first().click();
-  await captureScreen(page, 'jobs/detail');
-
-  await tapButton(page, 'Back');
   await tapTab(page, 'Résumé');
   await captureScreen(page, 'resume/overview');
   await tapTab(page, 'Offers');

@@ -4,6 +4,9 @@ import { buildMatchFields, buildRegistrationFields } from '../../server/dev/fixt
 import { createCard, createUser } from './api.js';
 import { tapButton } from './app.js';
 
+// 익산시, so that the lists of 전주시 hold only the seeded samples.
+const HIRING_AREA = '52140';
+
 function createRecord(user, collectionPath, fields) {
   return user.sendRequest('PUT', `${collectionPath}/${randomUUID()}`, fields);
 }
@@ -39,14 +42,22 @@ export async function createRequestedMatch(partner, cardOverrides, matchOverride
 }
 
 export function createJobPost(partner, overrides) {
-  return createRecord(partner, '/job-posts', buildJobPostFields(overrides));
+  return createRecord(
+    partner,
+    '/job-posts',
+    buildJobPostFields({ area: HIRING_AREA, title: '3등급 어르신 오전 돌봄', ...overrides }),
+  );
 }
 
 export async function createWorker(overrides) {
   const user = await createUser('worker');
   return {
     ...user,
-    resume: await user.sendRequest('PUT', '/resume', buildResumeFields(overrides)),
+    resume: await user.sendRequest(
+      'PUT',
+      '/resume',
+      buildResumeFields({ areas: [HIRING_AREA], ...overrides }),
+    ),
   };
 }
 

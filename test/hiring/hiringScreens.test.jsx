@@ -37,6 +37,16 @@ test('keeps the typed pay and explains the unit when it is out of range', async 
   expect(screen.getByLabelText('Pay in won')).toHaveDisplayValue('230만원');
 });
 
+test('clears the range error when the pay unit changes', async () => {
+  const { user } = await renderJobPostEditor();
+  await user.paste(await screen.findByLabelText('Pay in won'), '230만원');
+  await user.press(await findButton('Save'));
+
+  await user.press(screen.getByRole('radio', { name: 'Monthly' }));
+
+  expect(await screen.findByText('₩2,300,000 a month')).toBeOnTheScreen();
+});
+
 test('keeps the saved weekly hours until the schedule changes', async () => {
   const { user } = await renderJobPostEditor();
   expect(await screen.findByLabelText('Hours per week')).toHaveDisplayValue('14');

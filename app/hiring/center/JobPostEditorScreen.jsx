@@ -40,7 +40,7 @@ function JobPostForm({ editedPostId, defaultValues, leaveScreen }) {
     savedMessage: editedPostId ? t('jobPosts.saved') : t('jobPosts.published'),
     leaveScreen,
   });
-  const { control, setValue } = form;
+  const { control, clearErrors, setValue } = form;
 
   return (
     <FormScreen
@@ -49,7 +49,7 @@ function JobPostForm({ editedPostId, defaultValues, leaveScreen }) {
       submitLabel={editedPostId ? t('common.save') : t('jobPosts.publish')}
     >
       <SummaryFields control={control} />
-      <PayFields control={control} />
+      <PayFields control={control} clearErrors={clearErrors} />
       <ScheduleFields control={control} setValue={setValue} />
       <Card>
         <FormField

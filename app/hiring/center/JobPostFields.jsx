@@ -53,10 +53,14 @@ export function SummaryFields({ control }) {
   );
 }
 
-export function PayFields({ control }) {
+export function PayFields({ control, clearErrors }) {
   const { t } = useTranslation();
   const [payText, payUnit] = useWatch({ control, name: ['pay', 'payUnit'] });
   const pay = parsePay(payText);
+
+  // The range depends on the unit, so the error of the previous unit no longer applies.
+  useEffect(() => clearErrors('pay'), [clearErrors, payUnit]);
+
   return (
     <Card>
       <FormField
