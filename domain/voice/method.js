@@ -9,6 +9,7 @@ export const VOICE_METHOD = {
   },
 
   segmentation: {
+    // The speaker's level is scaled to `detectorLevelDb` before speech detection.
     detectorLevelDb: -20,
     maxGainDb: 30,
     speechStartProbability: 0.5,
@@ -35,6 +36,7 @@ export const VOICE_METHOD = {
     durationToleranceSeconds: 2,
     minSpeechSeconds: 3,
     maxBackgroundSpeechSeconds: 0.5,
+    // Speech this far below the speaker's level is a second voice, except at the edge of a word.
     foregroundRangeDb: 20,
     wordEdgeSeconds: 0.16,
     maxPauseRatioIncrease: 0.15,
