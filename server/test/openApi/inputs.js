@@ -84,6 +84,16 @@ function listFields(path, schema, value) {
   return [{ path, schema }, ...children];
 }
 
+function defineReplacement({ path, schema }, recordIds) {
+  const value = fc.oneof(
+    { weight: 4, arbitrary: fc.constantFrom(...MALFORMED_VALUES) },
+    { weight: 2, arbitrary: fc.constantFrom(...listBoundaryValues(schema)) },
+    schema.format === 'binary' ? fc.uint8Array() : fc.string({ unit: 'binary' }),
+    schema.format === 'uuid' ? fc.constantFrom(...recordIds) : fc.jsonValue({ maxDepth: 2 }),
+  );
+  return fc.tuple(fc.constant(path), value);
+}
+
 function replaceValue(target, [key, ...remainingPath], value) {
   if (key === undefined) return value;
   const copy = Array.isArray(target) ? [...target] : { ...target };
@@ -101,15 +111,7 @@ export function sampleMalformedInputs(schemas, validInput, { recordIds, seed, sa
     .filter(({ path }) => path.length > 1 || path[0] === 'body');
   if (fields.length === 0) return [];
 
-  const replacement = fc.constantFrom(...fields).chain(({ path, schema }) => {
-    const value = fc.oneof(
-      { weight: 4, arbitrary: fc.constantFrom(...MALFORMED_VALUES) },
-      { weight: 2, arbitrary: fc.constantFrom(...listBoundaryValues(schema)) },
-      schema.format === 'binary' ? fc.uint8Array() : fc.string({ unit: 'binary' }),
-      schema.format === 'uuid' ? fc.constantFrom(...recordIds) : fc.jsonValue({ maxDepth: 2 }),
-    );
-    return fc.tuple(fc.constant(path), value);
-  });
+  const replacement = fc.oneof(...fields.map((field) => defineReplacement(field, recordIds)));
   const replacements = fc.noBias(fc.array(replacement, { minLength: 1, maxLength: 2 }));
   return fc
     .sample(replacements, { seed, numRuns: fields.length * samplesPerField })

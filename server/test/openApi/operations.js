@@ -25,6 +25,7 @@ export const operations = Object.entries(document.paths).flatMap(([path, pathIte
 );
 
 function toText(value) {
+  if (typeof value === 'function') return value();
   return (typeof value === 'string' ? value : (JSON.stringify(value) ?? '')).toWellFormed();
 }
 
@@ -38,7 +39,10 @@ function listPairs(fields) {
 function buildForm(fields) {
   const form = new FormData();
   for (const [name, value] of listPairs(fields)) {
-    form.append(name, value instanceof Uint8Array ? new Blob([value]) : toText(value));
+    form.append(
+      name,
+      value instanceof Uint8Array ? new Blob([value], { type: 'image/jpeg' }) : toText(value),
+    );
   }
   return form;
 }

@@ -13,29 +13,36 @@ import {
 } from '../../dev/fixtures/matches.js';
 import { buildDetailedTestFields } from '../../dev/fixtures/testResults.js';
 import { generatePhone } from '../../dev/fixtures/users.js';
-import { confirmAllBranches, deliverQueuedFaxes, sendApplication } from '../support/delivery.js';
 import { createSentOffer } from '../support/hiring.js';
-import { createClaimant, createRecord, createRequestedMatch } from '../support/matches.js';
-import { createReviewedApplication } from '../support/packets.js';
+import { createClaimant, createRecord, requestMatch } from '../support/matches.js';
+import { createPopulatedFamily } from '../support/populatedAccount.js';
 import { buildExample } from './inputs.js';
+
+// These treat a known id as a repeat and can skip the body, so each request gets a new id.
+const CREATING_OPERATION_IDS = [
+  'createVoiceResult',
+  'requestMatch',
+  'saveAttachment',
+  'saveTestResult',
+  'sendOffer',
+  'submitCenterClaim',
+];
 
 const { lat, lng, regionCode } = buildCardFields();
 
 /** Returns one client per role, and the id of a record of theirs for each collection. */
 async function createRecords(server) {
   const { partner: center, worker, post, offer } = await createSentOffer(server);
-  const { family, card, match } = await createRequestedMatch(server, center);
+  const { family, card, applicationIds, attachment, packet, testResult, voiceResult } =
+    await createPopulatedFamily(server);
+  const [draftId, , sentApplicationId] = applicationIds;
+  const match = await requestMatch(family, { cardId: card.id, centerId: center.centerId });
   const operator = await server.createClient('operator');
-  await confirmAllBranches(server);
-  const { applicationId: sentApplicationId } = await sendApplication(family);
-  await deliverQueuedFaxes(server);
-  const { application: draft, packet } = await createReviewedApplication(family, {
-    cardId: card.id,
-  });
 
   const ids = {
-    applications: draft.id,
+    applications: draftId,
     articles: (await createRecord(operator, '/articles', buildArticleFields())).id,
+    attachments: attachment.id,
     cards: card.id,
     'center-claims': (await createClaimant(server)).claim.id,
     centers: center.centerId,
@@ -43,9 +50,12 @@ async function createRecords(server) {
     faxes: sentApplicationId,
     'job-posts': post.id,
     matches: match.id,
+    notifications: (await family.get('/notifications')).json().items[0].id,
     offers: offer.id,
     packets: packet.id,
     resumes: worker.resume.id,
+    'test-results': testResult.id,
+    'voice-results': voiceResult.id,
   };
   return { clients: { family, center, worker, operator }, ids };
 }
@@ -87,7 +97,8 @@ export async function createScenario(server) {
 
   function buildValidInput({ operationId, path, schemas }) {
     const needsSentApplication = /\/(delivery|follow-up|decision|doctor-note)$/.test(path);
-    const id = ids[needsSentApplication ? 'faxes' : path.split('/')[1]] ?? randomUUID();
+    const recordId = ids[needsSentApplication ? 'faxes' : path.split('/')[1]];
+    const id = CREATING_OPERATION_IDS.includes(operationId) || !recordId ? randomUUID : recordId;
     return {
       params: { ...buildExample(schemas.params), id, regionCode, year: 2027 },
       query: { ...buildExample(schemas.query), lat, lng },
