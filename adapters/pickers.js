@@ -63,6 +63,11 @@ export function createPickers() {
       return convertAssets(result);
     },
 
+    /** Android can destroy the app's activity while the camera is open, and keeps the result. */
+    async recoverPhotos() {
+      return convertAssets((await ImagePicker.getPendingResultAsync()) ?? {});
+    },
+
     async pickFiles() {
       const result = await DocumentPicker.getDocumentAsync({
         type: [PDF_MIME_TYPE, 'image/jpeg', 'image/png', 'image/heic'],

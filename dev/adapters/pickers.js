@@ -23,6 +23,7 @@ export function createPreviewPickers() {
       throw Object.assign(new Error('isCameraDenied is set'), { code: 'camera_permission_denied' });
     },
     pickPhotos: () => openFileChooser({ accept: 'image/*', multiple: true }),
+    recoverPhotos: async () => [],
     pickFiles: () => openFileChooser({ accept: 'image/*,application/pdf', multiple: true }),
   };
   return pickers;

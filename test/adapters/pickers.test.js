@@ -8,6 +8,7 @@ const mockDeleteFile = jest.fn();
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -79,6 +80,15 @@ test('returns no file when the user cancels', async () => {
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await pickers.pickPhotos()).toEqual([]);
+});
+
+test.each([
+  [{ canceled: false, assets: [HEIC_ASSET] }, 1],
+  [null, 0],
+])('recovers from the pending result %j %i photos', async (pendingResult, expectedCount) => {
+  ImagePicker.getPendingResultAsync.mockResolvedValue(pendingResult);
+
+  expect(await pickers.recoverPhotos()).toHaveLength(expectedCount);
 });
 
 test('does not open the camera without permission', async () => {

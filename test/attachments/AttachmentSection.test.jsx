@@ -138,6 +138,17 @@ test('keeps a failed upload across a restart', async () => {
   expect(await findUploadedPhoto()).toBeOnTheScreen();
 });
 
+test('attaches the photo after the app was terminated while the camera was open', async () => {
+  const { user, adapters } = await renderSection();
+  adapters.pickers.takePhoto.mockReturnValue(new Promise(() => {}));
+  await takePhoto(user);
+  await cleanup();
+
+  await renderSection({}, adapters);
+
+  expect(await findUploadedPhoto()).toBeOnTheScreen();
+});
+
 test('names the cause when the server refuses a file, and offers no retry', async () => {
   const { user } = await renderSection({ [UPLOAD_ROUTE]: respondWithError(422, 'file_damaged') });
 

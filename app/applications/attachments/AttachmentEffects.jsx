@@ -1,13 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useAdapters } from '@/contexts/AdaptersContext';
 import { useSession } from '@/contexts/SessionContext';
+import { useToast } from '@/contexts/ToastContext';
 import { useAccount } from '@/hooks/useAccount';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { useApplications } from '@/hooks/useApplications';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getApplication } from '@/services/applicationService';
 import { outboxStore } from '@/stores/outboxStore';
-import { removeUpload } from './uploadQueue';
+import { enqueuePickedFiles, removeUpload } from './uploadQueue';
 import { uploadStore } from './uploadStore';
 import { useFlushUploads } from './useFlushUploads';
 
@@ -57,10 +59,25 @@ function UploadEffects({ upload }) {
   return null;
 }
 
+/** Queues the photo of a picker that was still open when the app was terminated. */
+function usePickerRecovery() {
+  const session = useSession();
+  const { pickers } = useAdapters();
+  const { showError } = useToast();
+
+  useEffect(() => {
+    const { pickerTarget } = session.getStore(uploadStore).getState();
+    if (!pickerTarget) return;
+    enqueuePickedFiles(session, pickerTarget, pickers.recoverPhotos).catch(showError);
+  }, [pickers, session, showError]);
+}
+
 /** Sends the picked files, and deletes those whose application was sent or discarded. */
 export function AttachmentEffects() {
   const { role } = useAccount();
   const uploads = useAccountStore(uploadStore, (state) => state.uploads);
+  usePickerRecovery();
+
   if (role !== 'family') return null;
   return uploads.map((upload) => <UploadEffects key={upload.id} upload={upload} />);
 }

@@ -82,11 +82,11 @@ export function AttachmentSection(props) {
 
   return (
     <Card>
-      <View className="gap-2">
-        <RequirementBadge isRequired={isRequired} isAttached={attachments.length > 0} />
-        <Heading title={title} description={description} />
-      </View>
       <Field ref={ref} errorCode={hasFile ? null : errorCode}>
+        <View className="gap-2 pb-2">
+          <RequirementBadge isRequired={isRequired} isAttached={attachments.length > 0} />
+          <Heading title={title} description={description} />
+        </View>
         {query.data === undefined && <ListPlaceholder query={query} />}
         {attachments.map((attachment, index) => (
           <AttachmentRow

@@ -6,7 +6,7 @@ import { foregroundColors } from '@/constants/theme';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useAnnouncedError } from '@/hooks/useAnnouncedError';
-import { enqueueUpload } from './uploadQueue';
+import { enqueuePickedFiles } from './uploadQueue';
 
 const SOURCES = [
   { methodName: 'takePhoto', icon: 'camera', tone: 'purple' },
@@ -44,9 +44,9 @@ export function SourceSheet({ applicationId, kind, onClose, ...sheetProps }) {
   const session = useSession();
   const picking = useMutation({
     async mutationFn(methodName) {
-      const files = await pickers[methodName]();
-      for (const file of files) await enqueueUpload(session, { applicationId, kind }, file);
-      if (files.length > 0) onClose();
+      const target = { applicationId, kind };
+      const fileCount = await enqueuePickedFiles(session, target, pickers[methodName]);
+      if (fileCount > 0) onClose();
     },
   });
 

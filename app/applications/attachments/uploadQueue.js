@@ -25,13 +25,22 @@ export function updateCachedAttachments(applicationId, update) {
 }
 
 /** Moves the picked `file` into the account's storage, where it stays until the server has it. */
-export async function enqueueUpload(session, { applicationId, kind }, file) {
+async function enqueueUpload(session, { applicationId, kind }, file) {
   const errorCode = getAttachmentFileError(file);
   const status = errorCode ? 'refused' : 'waiting';
   const { mimeType } = file;
   const upload = { id: randomUUID(), applicationId, kind, mimeType, status, errorCode };
   await session.storage.importFile(getUploadPath(upload), file.uri);
   getQueue(session).addUpload(upload);
+}
+
+/** Queues the files that `openPicker()` resolves to for `pickerTarget`, and returns their count. */
+export async function enqueuePickedFiles(session, pickerTarget, openPicker) {
+  const store = session.getStore(uploadStore);
+  store.setState({ pickerTarget });
+  const files = await openPicker().finally(() => store.setState({ pickerTarget: null }));
+  for (const file of files) await enqueueUpload(session, pickerTarget, file);
+  return files.length;
 }
 
 export async function removeUpload(session, upload) {

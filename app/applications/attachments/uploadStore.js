@@ -3,12 +3,13 @@ import { create } from 'zustand';
 /**
  * The picked files that the server does not have yet, oldest first. An upload is
  * `{ id, applicationId, kind, mimeType, status, errorCode }`. Its `status` is `waiting`, `failed`
- * (sent again automatically) or `refused`.
+ * (sent again automatically) or `refused`. `pickerTarget` is the `{ applicationId, kind }` for
+ * which a picker is open.
  */
 export const uploadStore = {
   name: 'attachmentUploads',
   version: 1,
-  initialState: { uploads: [] },
+  initialState: { uploads: [], pickerTarget: null },
   createActions: (set, get) => ({
     addUpload: (upload) => set({ uploads: [...get().uploads, upload] }),
 

@@ -50,9 +50,7 @@ export function PageViewerSheet({ queryKey, getPage, hint, ...sheetProps }) {
   const isUnavailable = !dataUrl && (query.isError || query.isPaused);
 
   const footer = (
-    <View
-      className={`flex-row flex-wrap items-center ${pageCount > 1 ? 'justify-between' : 'justify-center'}`}
-    >
+    <View className="flex-row flex-wrap items-center justify-around">
       {pageCount > 1 && (
         <PageSelector pageNumber={pageNumber} pageCount={pageCount} onChange={setPageNumber} />
       )}

@@ -9,6 +9,8 @@ import {
   drawIdentityText,
   drawSamplePdf,
 } from '../../dev/fixtures/documents.js';
+import { uploadAttachment } from '../../dev/fixtures/packets.js';
+import { createRequestSender } from '../../dev/requestSender.js';
 import { createDraft } from '../support/applications.js';
 import { createReviewedApplication, putAttachment } from '../support/packets.js';
 import { startTestServer } from '../support/testServer.js';
@@ -93,6 +95,16 @@ test('accepts a file of exactly 10 MB', async () => {
   const response = await putAttachment(client, { applicationId, content });
 
   assert.equal(response.statusCode, 200);
+});
+
+test('refuses a file of 30 MB over HTTP, and then answers the next request', async () => {
+  const baseUrl = await server.app.listen({ host: '127.0.0.1', port: 0 });
+  const sendRequest = createRequestSender(baseUrl, client.token);
+  const content = await padPhoto(3 * MAX_ATTACHMENT_BYTE_COUNT);
+
+  await assert.rejects(uploadAttachment(sendRequest, { applicationId, content }), /file_too_large/);
+
+  assert.equal((await sendRequest('GET', `/applications/${applicationId}`)).status, 'draft');
 });
 
 test('keeps the draft and its packet after a refusal', async () => {

@@ -5,6 +5,7 @@ export function createMockPickers() {
   return {
     takePhoto: jest.fn(async () => [PHOTO]),
     pickPhotos: jest.fn(async () => [PHOTO]),
+    recoverPhotos: jest.fn(async () => [PHOTO]),
     pickFiles: jest.fn(async () => [PDF]),
   };
 }

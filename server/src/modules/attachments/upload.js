@@ -5,6 +5,7 @@ import { AttachmentError } from './errors.js';
 import { uploadFieldsSchema } from './schemas.js';
 
 const LIMITS = { fileSize: MAX_ATTACHMENT_BYTE_COUNT, files: 1, fields: 5, fieldSize: 100 };
+const MAX_BODY_BYTE_COUNT = MAX_ATTACHMENT_BYTE_COUNT + 65_536;
 const HEADER_BYTE_COUNT = 1024;
 const HEIC_SIGNATURE = /^.{4}ftyp(hei|hev|mif1|msf1)/s;
 const SIGNATURES_BY_MIME_TYPE = {
@@ -24,6 +25,8 @@ async function readParts(request) {
       else fields[part.fieldname] = part.value;
     }
   } catch (error) {
+    // An unread remainder would block the next request on the same connection.
+    request.raw.unpipe().resume();
     if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw new AttachmentError('file_too_large');
     throw new ApiError(400, 'bad_request', `The multipart body is invalid: ${error.message}`);
   }
@@ -40,6 +43,10 @@ function getContentError({ mimeType, content }) {
 
 /** Returns `{ applicationId, kind, file: { mimeType, content } }` from a multipart request. */
 export async function readUpload(request) {
+  if (Number(request.headers['content-length']) > MAX_BODY_BYTE_COUNT) {
+    throw new AttachmentError('file_too_large');
+  }
+
   const { fields, file } = await readParts(request);
   if (!validateFields(fields)) {
     const [{ instancePath, params }] = validateFields.errors;
