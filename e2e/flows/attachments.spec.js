@@ -79,7 +79,7 @@ test('shares the PDF that the server will fax', async ({ page }) => {
   const { user, draft } = await openCompleteDraft(page);
   const downloadPromise = page.waitForEvent('download');
 
-  await getButton(page, 'Save, share').click();
+  await getButton(page, 'Save or share').click();
 
   const sharedPdf = await readFile(await (await downloadPromise).path());
   const storedPdf = await user.sendRequest('GET', `/applications/${draft.id}/packet`);

@@ -73,7 +73,7 @@ test('pending upload', async ({ page }) => {
 
 test('packet viewer', async ({ page }) => {
   await openCompleteDraft(page);
-  await getButton(page, 'Print PDF').scrollIntoViewIfNeeded();
+  await getButton(page, 'Print').scrollIntoViewIfNeeded();
   await captureScreen(page, 'packet/actions');
 
   await tapButton(page, PREVIEW_BUTTON_NAME);

@@ -15,8 +15,8 @@ function PacketScreen() {
 }
 
 test.each([
-  ['Print PDF', 'printPdf'],
-  ['Save, share', 'sharePdf'],
+  ['Print', 'printPdf'],
+  ['Save or share', 'sharePdf'],
 ])('"%s" passes the PDF from the server to %s', async (name, methodName) => {
   const { user, adapters } = await renderScreen(PacketScreen, { handlers: HANDLERS });
 
@@ -31,7 +31,7 @@ test.each([
 test('shows the offline message when the PDF cannot be downloaded', async () => {
   const { user } = await renderScreen(PacketScreen);
 
-  await user.press(screen.getByRole('button', { name: 'Print PDF' }));
+  await user.press(screen.getByRole('button', { name: 'Print' }));
 
   expect(await screen.findByText(/You're offline/)).toBeOnTheScreen();
 });

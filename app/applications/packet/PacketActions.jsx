@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ButtonRow, Card, Divider, ErrorNotice, ListRow } from '@/components';
+import { Button, Card, Divider, ErrorNotice, ListRow } from '@/components';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { getPacketPage, getPacketPdf } from '@/services/packetService';
 import { PageViewerSheet } from './PageViewerSheet';
@@ -35,19 +35,17 @@ export function PacketActions({ applicationId, pageCount }) {
         onPress={() => setIsPreviewing(true)}
       />
       <Divider />
-      <View className="pt-2">
-        <ButtonRow>
-          {PDF_ACTIONS.map(({ methodName, icon }) => (
-            <Button
-              key={methodName}
-              variant="text"
-              icon={icon}
-              label={t(`packet.actions.${methodName}`)}
-              isLoading={pdfAction.isPending && pdfAction.variables === methodName}
-              onPress={() => pdfAction.mutate(methodName)}
-            />
-          ))}
-        </ButtonRow>
+      <View className="flex-row flex-wrap justify-around pt-2">
+        {PDF_ACTIONS.map(({ methodName, icon }) => (
+          <Button
+            key={methodName}
+            variant="text"
+            icon={icon}
+            label={t(`packet.actions.${methodName}`)}
+            isLoading={pdfAction.isPending && pdfAction.variables === methodName}
+            onPress={() => pdfAction.mutate(methodName)}
+          />
+        ))}
       </View>
       {pdfAction.isError && (
         <View className="pb-3">

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import * as fontkit from 'fontkit';
 
-// Composed Korean text needs no substitution or kerning, which would take most of the render time.
+// Composed Korean text needs no substitution or kerning, and both are slow.
 const FEATURES = { ccmp: false, calt: false, liga: false, locl: false, kern: false, mark: false };
 
 // Noto Sans KR has Hanja, which some names need.
@@ -31,9 +31,14 @@ export function measureText(text, weight) {
   return glyphs.reduce((width, glyph) => width + glyph.advanceWidth, 0) / face.unitsPerEm;
 }
 
+function findParsedFace(fontFile) {
+  return Object.values(fontsByWeight).find(({ file }) => file === fontFile).face;
+}
+
 /** Returns a PDF font for each weight, subset to the glyphs that `document` uses. */
 export async function embedFonts(document) {
-  document.registerFontkit(fontkit);
+  // Parsing the font tables again for each document would take most of the render time.
+  document.registerFontkit({ create: findParsedFace });
   const fonts = {};
   for (const [weight, { file }] of Object.entries(fontsByWeight)) {
     fonts[weight] = await document.embedFont(file, { subset: true, features: FEATURES });
