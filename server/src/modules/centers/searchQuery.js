@@ -1,5 +1,3 @@
-import { CENTER_RATINGS } from '@naranhi/domain';
-
 // The diameter of the sphere in the SQL function build_position.
 const EARTH_DIAMETER_METERS = 2 * 6_371_009;
 // The longest n-gram of the SQL function list_ngrams.
