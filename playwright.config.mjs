@@ -22,6 +22,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', workers: 1 },
   ],
   webServer: [
     {

@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { API_URL } from './addresses.js';
+import { checkAccessibility, checkLayout } from './screenChecks.js';
 
 const OUTPUT_DIRECTORY = 'dev/screenshots';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -28,6 +28,7 @@ async function captureVariants(page, name, variants) {
     await page.setViewportSize(viewport);
     await page.evaluate(applySettings, settings);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${suffix}.png` });
+    await checkLayout(page, `${name}.${suffix}`);
   }
 }
 
@@ -47,25 +48,12 @@ async function captureFullHeight(page, name) {
   await page.setViewportSize(PHONE_VIEWPORT);
 }
 
-async function scanAccessibility(page, name) {
-  // The disabled rules concern keyboard focus in a browser, which has no counterpart on a phone.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
-    .analyze();
-  const seriousViolations = violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)}`);
-  expect.soft(seriousViolations, `Accessibility violations on ${name}`).toEqual([]);
-}
-
 /** Saves the screen in Korean, in English, 320 wide at the largest text, and at full height. */
 export async function captureScreen(page, name) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   await captureVariants(page, name, CONTENT_VARIANTS);
   await captureFullHeight(page, name);
-  await scanAccessibility(page, name);
+  await checkAccessibility(page, name);
 }
 
 async function captureWithoutData(page, name, expectedLocator) {
