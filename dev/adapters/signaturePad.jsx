@@ -9,7 +9,8 @@ function drawStrokes(canvas, strokes) {
   const context = canvas.getContext('2d');
   Object.assign(context, { lineWidth: 5, lineCap: 'round', lineJoin: 'round' });
   for (const points of strokes) {
-    context.moveTo(points[0].x, points[0].y);
+    // The offset gives a dot a length, without which the canvas skips it.
+    context.moveTo(points[0].x - 0.1, points[0].y);
     for (const { x, y } of points) context.lineTo(x, y);
   }
   context.stroke();

@@ -169,6 +169,15 @@ test('Send queues the reviewed packet and opens the status', async () => {
   expect(api.listRequests(SEND_ROUTE)).toMatchObject([{ body: { packetId: 'packet-1' } }]);
 });
 
+test('Send opens the first invalid step of an incomplete draft', async () => {
+  const { user } = await renderForm({ formData: { hasMentalIllness: null } });
+  expect(screen.getByText('Correct the items marked in red first.')).toBeOnTheScreen();
+
+  await pressButton(user, 'Send by fax');
+
+  expect(screen.getByText('Were they treated in the last 6 months?')).toBeOnTheScreen();
+});
+
 test('offers no Send for a renewal whose grade has expired', async () => {
   const card = { grade: '3', gradeExpiry: '2020-01-01' };
 

@@ -73,7 +73,7 @@ export function SignatureScreen({ navigation, route }) {
       {() => (
         <View className="flex-1 gap-3 px-5 py-2">
           <Heading
-            variant={isStacked ? 'body' : 'question'}
+            variant={isStacked ? 'heading' : 'question'}
             title={t('applications.signatures.prompt', { name: draft.formData[signer].name })}
             description={!isStacked && t('applications.signatures.declaration')}
           />

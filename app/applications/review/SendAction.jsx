@@ -51,7 +51,7 @@ export function SendAction({ draft, packetQuery, fieldErrors, onCorrect }) {
   // Send replaces the Review button. It is busy at first, so a double tap on Review sends nothing.
   return (
     <>
-      <ErrorNotice error={sendPacket.error} />
+      <ErrorNotice error={invalidStep ? { code: 'application_incomplete' } : sendPacket.error} />
       <Button
         icon="send"
         label={t('applications.review.send')}
