@@ -74,6 +74,7 @@ for (const [name, buildAudio] of Object.entries({
 
 const defineSpeech = (seconds, speechSeconds, pauseSeconds) => () =>
   synthesizeRecording({ seconds, speechSeconds, pauseSeconds });
+const clipSignal = (signal) => signal.map((sample) => Math.min(Math.max(sample, -1), 1));
 const defineMix = (background) => () => encodeSignal(mixSignals(description, background));
 
 const REFUSALS_BY_PART = {
@@ -95,7 +96,11 @@ const REFUSALS_BY_PART = {
     ['noise', () => encodeSignal(generateNoise(32, SPEECH_LEVEL_DB)), 'no_speech'],
     ['a second voice 20 dB down', defineMix(applyGain(continuousSpeech, -20)), 'background_speech'],
     ['10 dB SNR', defineMix(generateNoise(32, SPEECH_LEVEL_DB - 10)), 'low_snr'],
-    ['an overloaded microphone', () => encodeSignal(applyGain(description, 26)), 'clipping'],
+    [
+      'an overloaded microphone',
+      () => encodeSignal(clipSignal(applyGain(description, 26))),
+      'clipping',
+    ],
     ['speech without pauses', () => encodeSignal(continuousSpeech), 'continuous_speech'],
     ['7 s of speech', defineSpeech(32, 1, 4), 'insufficient_speech'],
     ['3 pauses', defineSpeech(32, 6, 2), 'insufficient_speech', 'too_few_pauses'],
