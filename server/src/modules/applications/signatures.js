@@ -3,23 +3,32 @@ import sharp from 'sharp';
 
 const MAX_REVOKED_HASH_COUNT = 20;
 const MAX_PIXEL_COUNT = 8_000_000;
+const MAX_INK_BRIGHTNESS = 160;
 const MIN_INK_EXTENT_PIXELS = 20;
 
-/** Returns the longer side of the ink's bounding box in pixels, or 0 for an image of one color. */
-async function measureInkExtent(dataUrl) {
+/** Returns false for a blank image or a dot. Rejects if the PNG cannot be decoded. */
+async function hasEnoughInk(dataUrl) {
   const png = Buffer.from(dataUrl.split(',')[1], 'base64');
   const { data: pixels, info } = await sharp(png, { limitInputPixels: MAX_PIXEL_COUNT })
-    .trim()
     .flatten({ background: 'white' })
-    .greyscale()
+    .extractChannel('red')
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return pixels.some((pixel) => pixel !== pixels[0]) ? Math.max(info.width, info.height) : 0;
+
+  const inkedColumns = new Set();
+  const inkedRows = new Set();
+  for (let index = 0; index < pixels.length; index += 1) {
+    if (pixels[index] > MAX_INK_BRIGHTNESS) continue;
+    inkedColumns.add(index % info.width);
+    inkedRows.add(Math.floor(index / info.width));
+    if (Math.max(inkedColumns.size, inkedRows.size) >= MIN_INK_EXTENT_PIXELS) return true;
+  }
+  return false;
 }
 
 function getImageError(dataUrl) {
-  return measureInkExtent(dataUrl).then(
-    (inkExtent) => (inkExtent < MIN_INK_EXTENT_PIXELS ? 'signature_too_small' : null),
+  return hasEnoughInk(dataUrl).then(
+    (isSigned) => (isSigned ? null : 'signature_too_small'),
     () => 'invalid_format',
   );
 }

@@ -1,8 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildCardFields } from '../../server/dev/fixtures/cards.js';
-import { buildFormData } from '../../server/dev/fixtures/formData.js';
-import { EMPTY_FORM_DATA, EMPTY_SIGNATURES, getFieldStep, validateApplication } from '../index.js';
+import { buildCardFields } from '../../dev/fixtures/cards.js';
+import { buildFormData } from '../../dev/fixtures/formData.js';
+import {
+  EMPTY_FORM_DATA,
+  EMPTY_SIGNATURES,
+  getFieldStep,
+  validateApplication,
+} from '@naranhi/domain';
 
 const WRONG_CHECKSUM_NUMBER = '400315-2999917';
 const RENEWABLE_GRADE = { grade: '3', gradeExpiry: '2027-03-10' };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { buildCardFields } from '../../server/dev/fixtures/cards.js';
-import { buildFormData } from '../../server/dev/fixtures/formData.js';
+import { buildCardFields } from '../../dev/fixtures/cards.js';
+import { buildFormData } from '../../dev/fixtures/formData.js';
 import {
   addDays,
   EMPTY_SIGNATURES,
@@ -15,7 +15,7 @@ import {
   prefillFromCard,
   recommendFormTitle,
   validateApplication,
-} from '../index.js';
+} from '@naranhi/domain';
 
 const TODAY = '2027-01-09';
 const CHANGE_TITLES = ['gradeChange', 'benefitChange'];
