@@ -33,6 +33,7 @@ module.exports = defineConfig([
       'index.js',
       '{adapters,app,components,constants,contexts,domain,hooks,locales,services,stores}/**',
     ],
+    ignores: ['domain/test/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['**/dev/**', '**/test/**'] }] },
   },
   {

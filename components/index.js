@@ -43,5 +43,6 @@ export { QueryPlaceholder } from './states/QueryPlaceholder';
 export { QueryState } from './states/QueryState';
 export { Skeleton } from './states/Skeleton';
 export { StaleDataNotice } from './states/StaleDataNotice';
+export { StatusCard } from './StatusCard';
 export { Text } from './Text';
 export { Touchable } from './Touchable';

@@ -51,3 +51,7 @@ export function formatCardSummary(card, today) {
     i18n.t(`grades.${card.grade}`),
   ].join(' · ');
 }
+
+export function formatServiceTypes(serviceTypes) {
+  return serviceTypes.map((serviceType) => i18n.t(`serviceTypes.${serviceType}`)).join(' · ');
+}

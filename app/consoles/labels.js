@@ -13,10 +13,6 @@ export function buildServiceOption(serviceType) {
   return { value: serviceType, label, ...SERVICE_APPEARANCES[serviceType] };
 }
 
-export function formatServiceTypes(serviceTypes) {
-  return serviceTypes.map((serviceType) => i18n.t(`serviceTypes.${serviceType}`)).join(' · ');
-}
-
 /** `days` are in week order. */
 export function formatWeekdays(days) {
   const rangeName = WEEKDAY_RANGE_NAMES[days.join()];

@@ -1,7 +1,8 @@
 import { formatPhone } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components';
-import { FactRow, formatServiceTypes, PersonHero } from '../consoles';
+import { formatServiceTypes } from '@/locales/format';
+import { FactRow, PersonHero } from '../consoles';
 import { formatExperience } from './labels';
 
 /** A résumé as a center sees it. It has `phone` only after the worker has accepted an offer. */

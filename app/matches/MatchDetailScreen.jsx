@@ -1,10 +1,10 @@
 import { isMatchOpen } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, Notice, RowGroup } from '@/components';
+import { Button, ListRow, Notice, RowGroup, StatusCard } from '@/components';
 import { useSelectedCard } from '@/hooks/useCards';
 import { useMatch } from '@/hooks/useMatches';
 import { changeMatchStatus } from '@/services/matchService';
-import { CallButton, RecordScreen, StatusCard, useConfirmation } from '../consoles';
+import { CallButton, RecordScreen, useConfirmation } from '../consoles';
 import { getTabRoute } from '../navigation/tabRoute';
 import { PushPrompt } from '../push/PushPrompt';
 import { MATCH_APPEARANCES } from './matchStatus';

@@ -2,7 +2,8 @@ import { formatPhone } from '@naranhi/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Heading, ListRow, RowGroup, Text } from '@/components';
-import { FactLine, FactRow, formatServiceTypes, RecordScreen } from '../consoles';
+import { formatServiceTypes } from '@/locales/format';
+import { FactLine, FactRow, RecordScreen } from '../consoles';
 import { PartnerGate } from './PartnerGate';
 import { usePartnerProfile } from './usePartnerProfile';
 

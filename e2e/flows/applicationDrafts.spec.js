@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { APPLICANT_RESIDENT_NUMBER } from '../../server/dev/fixtures/formData.js';
 import { API_URL } from '../support/addresses.js';
-import { getButton, getInput, getText, tapButton } from '../support/app.js';
+import { getButton, getHeading, getInput, getText, tapButton } from '../support/app.js';
 import * as form from '../support/applicationForm.js';
 
 const WRONG_CHECKSUM_NUMBER = '400315-2999917';

@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 import { createUser } from '../support/api.js';
 import {
   getButton,
+  getHeading,
   getInput,
   getText,
   navigateTo,
@@ -9,7 +10,7 @@ import {
   tapButton,
   tapRadio,
 } from '../support/app.js';
-import { createReviewedDraft, getHeading, openStatus } from '../support/delivery.js';
+import { createReviewedDraft, openStatus } from '../support/delivery.js';
 
 async function openReview(page, { user, applicationId }) {
   await openApp(page, user);

@@ -1,8 +1,8 @@
 import { addDays, getSeoulDate } from '@naranhi/domain';
 import { expect, test } from '@playwright/test';
-import { getButton, getInput, getText, tapButton, tapRadio } from '../support/app.js';
+import { getButton, getHeading, getInput, getText, tapButton, tapRadio } from '../support/app.js';
 import { attachPhoto } from '../support/attachments.js';
-import { createSentApplication, getHeading, openStatus } from '../support/delivery.js';
+import { createSentApplication, openStatus } from '../support/delivery.js';
 
 const getFutureDate = (dayCount) => addDays(getSeoulDate(Date.now()), dayCount);
 

@@ -1,10 +1,10 @@
 import { addDays, getSeoulDate } from '@naranhi/domain';
 import { test } from '@playwright/test';
 import { API_URL } from '../support/addresses.js';
-import { getButton, getInput, getText, tapButton, tapRadio } from '../support/app.js';
+import { getButton, getHeading, getInput, getText, tapButton, tapRadio } from '../support/app.js';
 import { attachPhoto } from '../support/attachments.js';
 import { captureQueryStates, captureScreen } from '../support/capture.js';
-import { createSentApplication, getHeading, openStatus } from '../support/delivery.js';
+import { createSentApplication, openStatus } from '../support/delivery.js';
 
 const getFutureTime = (minuteCount) => new Date(Date.now() + minuteCount * 60_000).toISOString();
 const QUEUED = { status: 'queued', finishedAt: null };

@@ -29,6 +29,7 @@ export async function navigateTo(page, ...route) {
 }
 
 export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 export const getInput = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 
 /** Finds text on the current screen. The screens below it stay in the DOM. */

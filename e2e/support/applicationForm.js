@@ -8,7 +8,15 @@ import {
 } from '../../server/dev/fixtures/formData.js';
 import { reviewDraft, uploadAttachment } from '../../server/dev/fixtures/packets.js';
 import { createCard, createUser } from './api.js';
-import { getButton, getInput, navigateTo, openApp, tapButton, tapRadio } from './app.js';
+import {
+  getButton,
+  getHeading,
+  getInput,
+  navigateTo,
+  openApp,
+  tapButton,
+  tapRadio,
+} from './app.js';
 import { attachPhoto } from './attachments.js';
 
 export const PREVIEW_BUTTON_NAME = /^View the fax/;
@@ -54,8 +62,6 @@ export async function openCompleteDraft(page, overrides, cardOverrides) {
   await tapButton(page, 'Continue draft');
   return { user, draft };
 }
-
-export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 /** Taps Next, and waits for the step that asks `question`. */
 export async function continueTo(page, question) {

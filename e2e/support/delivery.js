@@ -50,5 +50,3 @@ export async function openStatus(page, { user, applicationId }) {
   await openApp(page, user);
   await navigateTo(page, 'ApplicationStatus', { applicationId });
 }
-
-export const getHeading = (page, name) => page.getByRole('heading', { name, exact: true });

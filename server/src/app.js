@@ -28,7 +28,8 @@ export function buildApp({ config, logger = createLogger(config), ...adapters })
   const cipher = createCipher(config.encryptionKey);
   app.decorate('dependencies', { config, logger, cipher, ...adapters });
 
-  app.register(helmet);
+  // The API serves no HTML, and helmet would rebuild the content security policy on every request.
+  app.register(helmet, { contentSecurityPolicy: false });
   app.register(multipart);
   app.register(validation);
   app.register(errorHandling);

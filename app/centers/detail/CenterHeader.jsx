@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Card, Heading, IconCircle, Text } from '@/components';
 import { SERVICE_APPEARANCES } from '@/constants/serviceAppearances';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
-import { formatServiceTypes } from '../../consoles/labels';
+import { formatServiceTypes } from '@/locales/format';
 import { CenterBadges } from '../CenterBadges';
 
 export function CenterHeader({ center }) {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Card, Text } from '@/components';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
-import { formatServiceTypes } from '../../consoles/labels';
+import { formatServiceTypes } from '@/locales/format';
 import { CenterBadges } from '../CenterBadges';
 import { formatDistance } from '../format';
 

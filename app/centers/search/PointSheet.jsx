@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ListRow, QueryState, Sheet } from '@/components';
-import { formatServiceTypes } from '../../consoles/labels';
+import { formatServiceTypes } from '@/locales/format';
 import { CenterBadges } from '../CenterBadges';
 import { useCenterSearch } from './useCenterSearch';
 

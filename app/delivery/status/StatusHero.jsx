@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatDate } from '@/locales/format';
-import { StatusCard } from '../../consoles/StatusCard';
+import { StatusCard } from '@/components';
 import { describeDeliveryState } from '../deliveryText';
 
 function describeDecision({ decision, grade, gradeExpiry }, t) {

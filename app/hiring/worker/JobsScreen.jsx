@@ -13,7 +13,8 @@ import {
 } from '@/components';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { searchJobPosts } from '@/services/jobPostService';
-import { formatServiceTypes, RecordScreen } from '../../consoles';
+import { formatServiceTypes } from '@/locales/format';
+import { RecordScreen } from '../../consoles';
 import { AreaChip, ServiceChip } from '../filterChips';
 import { JobPostCard } from '../JobPostCard';
 import { useOwnResume } from '../queries';

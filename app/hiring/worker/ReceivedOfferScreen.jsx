@@ -1,13 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Heading } from '@/components';
+import { Heading, StatusCard } from '@/components';
 import { changeOfferStatus } from '@/services/offerService';
-import {
-  CallButton,
-  RecordScreen,
-  ResponseButtons,
-  StatusCard,
-  useConfirmation,
-} from '../../consoles';
+import { CallButton, RecordScreen, ResponseButtons, useConfirmation } from '../../consoles';
 import { JobPostDetails, JobPostReadAloudButton } from '../JobPostDetails';
 import { OFFER_APPEARANCES } from '../labels';
 import { useOffer } from '../queries';

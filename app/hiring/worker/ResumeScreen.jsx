@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ListRow, RowGroup, SwitchRow, Text } from '@/components';
 import { useToast } from '@/contexts/ToastContext';
 import { saveResume } from '@/services/resumeService';
-import { formatServiceTypes, PersonHero, RecordScreen, useServerWrite } from '../../consoles';
+import { formatServiceTypes } from '@/locales/format';
+import { PersonHero, RecordScreen, useServerWrite } from '../../consoles';
 import { formatExperience } from '../labels';
 import { useOwnResume } from '../queries';
 

@@ -58,7 +58,10 @@ export function findNeighborhoodsByName(name, districts) {
 
   // `효자동1가` excludes every plain 효자동, whereas `효자동` includes 전주's numbered ones.
   if (/\d가/.test(name)) return selectFirstGroup(matchGroups, districts);
-  return districts.flatMap((district) => selectFirstGroup(matchGroups, [district]));
+  const regionCodes = new Set(matchGroups.flat().map(({ regionCode }) => regionCode));
+  return districts
+    .filter(({ regionCode }) => regionCodes.has(regionCode))
+    .flatMap((district) => selectFirstGroup(matchGroups, [district]));
 }
 
 /** `청운효자동` covers 청운동 and 효자동. Returns null unless `name` has that form. */

@@ -34,14 +34,12 @@ export async function insertSession(database, { tokenHash, userId, expiresAt }) 
 }
 
 export function findSessionUser(database, { tokenHash, now }) {
-  // Runs on every request, so it is a named, prepared statement.
-  return database.queryRow({
-    name: 'findSessionUser',
-    text: `SELECT users.id, users.phone, users.role, sessions.id AS session_id
-           FROM sessions JOIN users ON users.id = sessions.user_id
-           WHERE sessions.token_hash = $1 AND sessions.expires_at > $2`,
-    values: [tokenHash, now],
-  });
+  return database.queryRow(
+    `SELECT users.id, users.phone, users.role, sessions.id AS session_id
+     FROM sessions JOIN users ON users.id = sessions.user_id
+     WHERE sessions.token_hash = $1 AND sessions.expires_at > $2`,
+    [tokenHash, now],
+  );
 }
 
 export async function deleteSession(database, sessionId) {

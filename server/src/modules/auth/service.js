@@ -1,4 +1,4 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { hash, randomBytes, randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_SECONDS } from '@naranhi/domain';
 import { ApiError } from '../../errors.js';
 import { findOrCreateUser } from '../account/repository.js';
@@ -6,6 +6,11 @@ import * as repository from './repository.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 const SESSION_LIFETIME_MS = 90 * 86_400_000;
+
+/** A token has 256 random bits, so its hash needs no key. */
+function hashToken(token) {
+  return hash('sha256', token, 'buffer');
+}
 
 export async function sendSignInCode({ database, cipher, clock, smsGateway, logger }, phone) {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
@@ -46,19 +51,19 @@ export async function verifySignInCode(dependencies, { phone, code }) {
   return { userId: user.id, token: await createSession(dependencies, user.id) };
 }
 
-export async function createSession({ database, cipher, clock }, userId) {
+export async function createSession({ database, clock }, userId) {
   const token = randomBytes(32).toString('base64url');
   await repository.insertSession(database, {
-    tokenHash: cipher.hashText(token),
+    tokenHash: hashToken(token),
     userId,
     expiresAt: new Date(clock.now().getTime() + SESSION_LIFETIME_MS),
   });
   return token;
 }
 
-export function findUserByToken({ database, cipher, clock }, token) {
+export function findUserByToken({ database, clock }, token) {
   return repository.findSessionUser(database, {
-    tokenHash: cipher.hashText(token),
+    tokenHash: hashToken(token),
     now: clock.now(),
   });
 }

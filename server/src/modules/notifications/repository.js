@@ -15,20 +15,14 @@ export function insertNotification(
 
 export async function listNotifications(database, { userId, after }) {
   const { rows } = await database.query(
-    `SELECT id, type, target_id, params, created_at, read_at FROM notifications
+    `SELECT id, type, target_id, params, created_at, read_at,
+       (SELECT count(*) FROM notifications WHERE user_id = $1 AND read_at IS NULL) AS unread_count
+     FROM notifications
      WHERE user_id = $1 AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3))
      ORDER BY created_at DESC, id DESC LIMIT $4`,
     [userId, after.createdAt, after.id, PAGE_SIZE + 1],
   );
   return rows;
-}
-
-export async function countUnreadNotifications(database, userId) {
-  const { count } = await database.queryRow(
-    'SELECT count(*) FROM notifications WHERE user_id = $1 AND read_at IS NULL',
-    [userId],
-  );
-  return count;
 }
 
 /** Returns false if `notificationId` is not a notification of `userId`. */

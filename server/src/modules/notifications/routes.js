@@ -10,7 +10,7 @@ export default async function registerNotificationRoutes(app) {
     const userId = request.user.id;
     const after = newestFirstPagination.decodeCursor(request.query.cursor);
     const rows = await repository.listNotifications(database, { userId, after });
-    const unreadCount = await repository.countUnreadNotifications(database, userId);
+    const unreadCount = rows[0]?.unreadCount ?? 0;
     return { ...newestFirstPagination.buildPage(rows), unreadCount };
   });
 

@@ -1,4 +1,6 @@
-import { Card, IconCircle, Text } from '@/components';
+import { Card } from './Card';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
 
 export function StatusCard({ icon, tone, title, description }) {
   return (
