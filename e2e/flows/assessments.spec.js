@@ -108,7 +108,7 @@ test('card detail shows the latest result, and its suggestion uses the estimate'
   await tapButton(page, "Open 김순자's card");
 
   await expect(getButton(page, /^Grade 2 Detailed test/)).toBeVisible();
-  await expect(getText(page, 'The detailed test estimated: Grade 2')).toBeVisible();
+  await expect(getText(page, 'Detailed test estimate: Grade 2')).toBeVisible();
 });
 
 test('the longest summary prints on one page', async ({ page, context }) => {

@@ -56,6 +56,11 @@ const descriptions = gapLists.map((gaps, index) => renderDescription(gaps, speec
 const cleanResults = await scoreDescriptions(scorer, descriptions);
 const cleanBands = cleanResults.map(({ estimate }) => estimate);
 
+async function summarizeCondition(condition) {
+  const results = await scoreDescriptions(scorer, descriptions, condition);
+  return report.summarizeAgreement(results, cleanBands);
+}
+
 await printTable(
   'Measured values, against the annotated ones',
   { 'mean pause (s)': 'meanPauseSeconds', 'pause ratio': 'pauseRatio' },
@@ -77,21 +82,23 @@ await printTable(
     },
     'music at 20 dB SNR': { transformSignal: defineBackground(musicClips, -20) },
   },
-  async (condition) =>
-    report.summarizeAgreement(await scoreDescriptions(scorer, descriptions, condition), cleanBands),
+  summarizeCondition,
 );
 
 await printTable(
-  'A second voice that begins after the room check',
+  'A second voice',
   {
-    '20 dB down': defineBackground(voiceClips, -20),
-    '10 dB down': defineBackground(voiceClips, -10),
+    '20 dB down, throughout': { transformSignal: defineBackground(voiceClips, -20) },
+    '20 dB down, after the room check': {
+      transformSignal: defineBackground(voiceClips, -20),
+      skipsRoomCheck: true,
+    },
+    '10 dB down, after the room check': {
+      transformSignal: defineBackground(voiceClips, -10),
+      skipsRoomCheck: true,
+    },
   },
-  async (transformSignal) =>
-    report.summarizeAgreement(
-      await scoreDescriptions(scorer, descriptions, { transformSignal, skipsRoomCheck: true }),
-      cleanBands,
-    ),
+  summarizeCondition,
 );
 
 await printTable(
