@@ -22,6 +22,7 @@ export function Toast({ message, isError }) {
     >
       <View
         role="alert"
+        testID="toast"
         className={`flex-row items-center gap-2 rounded-2xl px-4 py-3.5 ${isError ? 'bg-rose-800' : 'bg-gray-800'}`}
         style={{ boxShadow: shadows.floating }}
       >

@@ -38,7 +38,7 @@ export function ProfileScreen() {
     <Screen title={t('profile.title')} footer={footer}>
       <Card spacing="compact" className="items-center">
         <IconCircle icon="person" size={72} />
-        <Text variant="question">{formatPhone(account.phone)}</Text>
+        <Text variant="heading">{formatPhone(account.phone)}</Text>
         <Badge label={t(`roles.${account.role}`)} />
         <Text variant="secondary" color="gray" className="text-center">
           {t('profile.joinedOn', { date: formatDate(getSeoulDate(account.createdAt)) })}

@@ -39,6 +39,7 @@ function Pin({ pin, x, y, onPress }) {
   return (
     <Pressable
       role={onPress ? 'button' : 'img'}
+      testID="mapPin"
       aria-label={pin.label}
       style={{
         position: 'absolute',

@@ -51,6 +51,8 @@ async function captureFullHeight(page, name) {
 /** Saves the screen in Korean, in English, 320 wide at the largest text, and at full height. */
 export async function captureScreen(page, name) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  // A toast keeps the language in which it appeared.
+  await expect(page.getByTestId('toast')).toHaveCount(0);
   await captureVariants(page, name, CONTENT_VARIANTS);
   await captureFullHeight(page, name);
   await checkAccessibility(page, name);

@@ -2,6 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { arrayBuffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
+import { scaleSamples } from './frames.js';
 import { runWithTemporaryFile } from './temporaryFile.js';
 
 export const SAMPLE_RATE = 16_000;
@@ -46,5 +47,5 @@ async function runFfmpeg(fileDescriptor, { ffmpegPath, maxSeconds }) {
 /** Returns up to `options.maxSeconds` of mono samples from -1 to 1; none if `bytes` is not audio. */
 export async function decodeAudio(bytes, options) {
   const samples = await runWithTemporaryFile(bytes, (descriptor) => runFfmpeg(descriptor, options));
-  return new Float32Array(samples).map((sample) => sample / INT16_FULL_SCALE);
+  return scaleSamples(samples, 1 / INT16_FULL_SCALE);
 }

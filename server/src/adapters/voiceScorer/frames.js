@@ -29,7 +29,13 @@ export function getPercentile(values, fraction) {
   return sortedValues[Math.floor(fraction * (values.length - 1))];
 }
 
+/** Returns a Float32Array. On a million samples, a loop is several times faster than `map`. */
+export function scaleSamples(samples, factor) {
+  const scaledSamples = new Float32Array(samples);
+  for (let index = 0; index < scaledSamples.length; index += 1) scaledSamples[index] *= factor;
+  return scaledSamples;
+}
+
 export function applyGain(samples, gainDb) {
-  const factor = 10 ** (gainDb / 20);
-  return samples.map((sample) => sample * factor);
+  return scaleSamples(samples, 10 ** (gainDb / 20));
 }

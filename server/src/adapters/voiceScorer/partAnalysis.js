@@ -60,7 +60,11 @@ function measureBackgroundSpeech(levelsDb, speechFlags) {
 }
 
 function measureClippedFraction(samples) {
-  return samples.filter((sample) => Math.abs(sample) >= CLIPPED_AMPLITUDE).length / samples.length;
+  let clippedCount = 0;
+  for (let index = 0; index < samples.length; index += 1) {
+    if (Math.abs(samples[index]) >= CLIPPED_AMPLITUDE) clippedCount += 1;
+  }
+  return clippedCount / samples.length;
 }
 
 /** Returns what the quality checks and the score need to know about one part's `samples`. */
