@@ -2,10 +2,8 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { arrayBuffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { scaleSamples } from './frames.js';
+import { SAMPLE_RATE, scaleSamples } from './frames.js';
 import { runWithTemporaryFile } from './temporaryFile.js';
-
-export const SAMPLE_RATE = 16_000;
 
 const INT16_FULL_SCALE = 32_768;
 const DECODE_TIMEOUT_MS = 30_000;

@@ -1,4 +1,4 @@
-import { SAMPLE_RATE } from './decoder.js';
+export const SAMPLE_RATE = 16_000;
 
 /** Silero VAD classifies frames of 32 ms. Levels use the same frames. */
 export const FRAME_LENGTH = 512;

@@ -1,5 +1,6 @@
 import { estimateVoiceBand, READING_PASSAGES, VOICE_METHOD, VOICE_PARTS } from '@naranhi/domain';
-import { decodeAudio, SAMPLE_RATE } from './decoder.js';
+import { decodeAudio } from './decoder.js';
+import { SAMPLE_RATE } from './frames.js';
 import { measureSpan } from './intervals.js';
 import { analyzePart, calculateDetectorGainDb } from './partAnalysis.js';
 import { DECODING_CHECKS, findFailure, SPEECH_CHECKS } from './qualityChecks.js';
