@@ -60,7 +60,7 @@ test('a draft written without the server survives a restart, resumes and syncs',
 
   await page.reload();
   await tapButton(page, 'Continue draft');
-  await expect(form.getHeading(page, 'Where do they live?')).toBeVisible();
+  await expect(getHeading(page, 'Where do they live?')).toBeVisible();
   await page.unrouteAll();
 
   await expect
@@ -100,7 +100,7 @@ test('an offline edit of a draft that another device sent leaves no failed save'
   await page.context().setOffline(false);
 
   await expectNoDeviceCopy(page);
-  await expect(form.getHeading(page, 'Who needs care?')).toHaveCount(0);
+  await expect(getHeading(page, 'Who needs care?')).toHaveCount(0);
   expect((await form.readDeviceStorage(page)).files).not.toContain('김순희');
   expect((await form.getNewestApplication(user)).applicantName).toBe('김순자');
 });
