@@ -1,12 +1,11 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
+import { connect } from 'node:net';
 import { PassThrough } from 'node:stream';
-import { finished } from 'node:stream/promises';
+import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { MAX_VOICE_PART_BYTES } from '@naranhi/domain';
 import { buildVoiceUpload } from '../../dev/fixtures/voice.js';
-import { createRequestSender } from '../../dev/requestSender.js';
 import { startTestServer } from '../support/testServer.js';
 import { createVoiceResult, putVoiceResult } from '../support/voice.js';
 
@@ -57,18 +56,22 @@ test('refuses an oversized body by its Content-Length, without reading it', asyn
   assert.equal(response.statusCode, 413);
 });
 
+// A raw socket, because fetch may close the connection when a response precedes the end of its body.
 test('reads a refused body to its end, so that the connection stays usable', async () => {
   const { token } = await server.createClient();
-  const sendRequest = createRequestSender(
-    await server.app.listen({ host: '127.0.0.1', port: 0 }),
-    token,
-  );
-  const bodyEnd = once(server.app.server, 'request').then(([request]) => finished(request));
   const audio = Buffer.alloc(MAX_VOICE_PART_BYTES + 1);
-  const body = buildVoiceUpload({ ambientAudio: audio, descriptionAudio: audio });
+  const upload = new Response(buildVoiceUpload({ ambientAudio: audio, descriptionAudio: audio }));
+  const body = Buffer.from(await upload.arrayBuffer());
+  await server.app.listen({ host: '127.0.0.1', port: 0 });
+  const socket = connect(server.app.server.address().port, '127.0.0.1');
 
-  await assert.rejects(sendRequest('PUT', `/voice-results/${randomUUID()}`, body), /413/);
-  await assert.doesNotReject(bodyEnd);
+  socket.write(`PUT /voice-results/${randomUUID()} HTTP/1.1\r\nHost: localhost\r\n`);
+  socket.write(`Authorization: Bearer ${token}\r\nContent-Length: ${body.length}\r\n`);
+  socket.write(`Content-Type: ${upload.headers.get('content-type')}\r\n\r\n`);
+  socket.write(body);
+  socket.write('GET /health HTTP/1.1\r\nHost: localhost\r\nConnection: close\r\n\r\n');
+
+  assert.deepEqual((await text(socket)).match(/(?<=HTTP\/1\.1 )\d+/g), ['413', '200']);
 });
 
 for (const contentType of [
