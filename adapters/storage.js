@@ -7,6 +7,10 @@ function getFile(path) {
   return new File(Paths.document, ROOT_DIRECTORY_NAME, path);
 }
 
+function getTemporaryFile(path) {
+  return getFile(`${path}.tmp`);
+}
+
 function createParentDirectory(file) {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
 }
@@ -17,14 +21,15 @@ function deleteIfExists(entry) {
 
 export function createStorage() {
   return {
+    /** `moveSync` deletes the destination first, so a crash can leave only the temporary file. */
     readText(path) {
-      const file = getFile(path);
-      return file.exists ? file.textSync() : null;
+      const file = [getFile(path), getTemporaryFile(path)].find((candidate) => candidate.exists);
+      return file?.textSync() ?? null;
     },
 
     /** Writes a temporary file and renames it, so that a crash never leaves partial content. */
     writeText(path, text) {
-      const temporaryFile = getFile(`${path}.tmp`);
+      const temporaryFile = getTemporaryFile(path);
       createParentDirectory(temporaryFile);
       temporaryFile.writeSync(text);
       temporaryFile.moveSync(getFile(path), { overwrite: true });

@@ -32,3 +32,9 @@ test('removes a directory with its files', async () => {
 
   expect(storage.readText('accounts/3/drafts.json')).toBeNull();
 });
+
+test('reads the temporary file of a write that was interrupted before its rename', () => {
+  storage.writeText('accounts/4/outbox.json.tmp', 'unsent entries');
+
+  expect(storage.readText('accounts/4/outbox.json')).toBe('unsent entries');
+});

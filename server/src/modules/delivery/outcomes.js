@@ -47,7 +47,7 @@ export async function recordFaxEvent(dependencies, { faxId, status }) {
 }
 
 /** Returns the attempt's final status, after cancelling a job that is unfinished. */
-async function settleFaxJob(faxSender, faxId) {
+async function finalizeFaxJob(faxSender, faxId) {
   if (!faxId) return 'interrupted';
 
   const status = await faxSender.getStatus(faxId);
@@ -72,7 +72,7 @@ function handleUnreachableFaxSender(dependencies, attempt) {
 /** Resolves an `attempt` whose delivery event did not arrive within FAX_EVENT_TIMEOUT_MS. */
 export async function resolveOverdueAttempt(dependencies, attempt) {
   const { faxSender, logger } = dependencies;
-  const status = await settleFaxJob(faxSender, attempt.faxId).catch((error) => {
+  const status = await finalizeFaxJob(faxSender, attempt.faxId).catch((error) => {
     logger.error({ err: error, attemptId: attempt.id }, 'Querying the fax job failed');
     return null;
   });
