@@ -43,6 +43,7 @@ function MapView({
       accessibilityLabel={label}
       style={{ flex: 1 }}
       provider={PROVIDER_GOOGLE}
+      userInterfaceStyle="light"
       region={buildRegion(center, extentMeters)}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}

@@ -41,7 +41,13 @@ function createMicrophone(audioRecorder) {
       await audioRecorder.prepareToRecordAsync();
       file = new File(audioRecorder.uri);
       lastSignalMs = 0;
-      audioRecorder.record();
+      try {
+        audioRecorder.record();
+      } catch (error) {
+        // Android refuses to prepare the recorder again until it is stopped.
+        await audioRecorder.stop();
+        throw error;
+      }
     },
 
     readStatus() {

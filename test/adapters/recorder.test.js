@@ -61,6 +61,17 @@ test('records mono AAC on both platforms', async () => {
   });
 });
 
+test('stops a prepared recorder that fails to start', async () => {
+  const { microphone, audioRecorder } = await startMicrophone();
+  audioRecorder.record.mockImplementation(() => {
+    throw new Error('start failed');
+  });
+
+  await expect(microphone.startRecording()).rejects.toThrow('start failed');
+
+  expect(audioRecorder.stop).toHaveBeenCalled();
+});
+
 test('keeps the screen awake', async () => {
   await startMicrophone();
 
