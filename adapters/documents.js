@@ -1,9 +1,12 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 const A4_SIZE = { width: 595, height: 842 };
+const ANDROID_DELETION_DELAY_MS = 5 * 60_000;
+
+let deletionTimeoutId;
 
 const getCopyDirectory = () => new Directory(Paths.cache, 'pdfCopies');
 
@@ -13,17 +16,16 @@ function deleteCopies() {
 }
 
 function prepareCopy(fileName) {
+  clearTimeout(deletionTimeoutId);
   const directory = getCopyDirectory();
   directory.create({ idempotent: true });
   return new File(directory, fileName);
 }
 
-function deleteCopiesOnReturn() {
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state !== 'active') return;
-    subscription.remove();
-    deleteCopies();
-  });
+/** On Android, printing and sharing can resolve before the other app has read the file. */
+function scheduleDeletion() {
+  if (Platform.OS === 'ios') deleteCopies();
+  else deletionTimeoutId = setTimeout(deleteCopies, ANDROID_DELETION_DELAY_MS);
 }
 
 /** iOS rejects when the user closes the dialog without printing. */
@@ -37,20 +39,18 @@ async function openPrintDialog(options) {
 
 function shareCopy(file) {
   const options = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
-  return Sharing.shareAsync(file.uri, options).finally(deleteCopies);
+  return Sharing.shareAsync(file.uri, options).finally(scheduleDeletion);
 }
 
-/** Prints and shares PDFs. The phone keeps a copy only while the system dialog needs it. */
+/** Prints and shares PDFs. The phone keeps a copy only while another app may need it. */
 export function createDocuments() {
-  // A copy remains if the app was terminated while a dialog was open.
+  // A copy remains if the app was terminated before its deletion.
   deleteCopies();
 
   return {
     async printPdf(content, fileName) {
       const file = prepareCopy(fileName);
       await file.write(content);
-      // On Android, printAsync resolves before the dialog has read the file.
-      const scheduleDeletion = Platform.OS === 'android' ? deleteCopiesOnReturn : deleteCopies;
       await openPrintDialog({ uri: file.uri }).finally(scheduleDeletion);
     },
 

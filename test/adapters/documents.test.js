@@ -1,6 +1,6 @@
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { createDocuments } from '@/adapters/documents';
 
 const mockFiles = new Map();
@@ -29,11 +29,16 @@ jest.mock('expo-file-system', () => {
 const documents = createDocuments();
 
 beforeEach(() => {
+  jest.useFakeTimers();
   mockFiles.clear();
+  Sharing.shareAsync.mockResolvedValue();
   Print.printAsync.mockResolvedValue();
 });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 function recordSharedContents() {
   const contents = [];
@@ -45,6 +50,7 @@ test('shares a PDF and then deletes its copy', async () => {
   const sharedContents = recordSharedContents();
 
   await documents.sharePdf('%PDF', 'application.pdf');
+  jest.runAllTimers();
 
   expect(sharedContents).toEqual(['%PDF']);
   expect(mockFiles.size).toBe(0);
@@ -54,6 +60,7 @@ test('deletes the copy when sharing fails', async () => {
   Sharing.shareAsync.mockRejectedValue(new Error('Sharing failed'));
 
   await expect(documents.sharePdf('%PDF', 'application.pdf')).rejects.toThrow('Sharing failed');
+  jest.runAllTimers();
 
   expect(mockFiles.size).toBe(0);
 });
@@ -64,6 +71,7 @@ test('shares HTML as a PDF and then deletes it', async () => {
   Print.printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/1.pdf' });
 
   await documents.shareHtmlAsPdf('<p>Summary</p>');
+  jest.runAllTimers();
 
   expect(sharedContents).toEqual(['%PDF']);
   expect(mockFiles.size).toBe(0);
@@ -78,16 +86,26 @@ test('on iOS, closing the print dialog is no error and deletes the copy', async 
   expect(mockFiles.size).toBe(0);
 });
 
-test('on Android, the printed copy stays until the app is active again', async () => {
+test.each(['printPdf', 'sharePdf'])('on Android, %s keeps the copy for 5 minutes', async (name) => {
   jest.replaceProperty(Platform, 'OS', 'android');
-  await documents.printPdf('%PDF', 'application.pdf');
-  const [, notifyAppState] = AppState.addEventListener.mock.lastCall;
+  await documents[name]('%PDF', 'application.pdf');
 
-  notifyAppState('background');
+  jest.advanceTimersByTime(5 * 60_000 - 1);
   expect(mockFiles.size).toBe(1);
 
-  notifyAppState('active');
+  jest.advanceTimersByTime(1);
   expect(mockFiles.size).toBe(0);
+});
+
+test("on Android, an earlier copy's deletion does not remove a later copy", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  await documents.sharePdf('%PDF', 'application.pdf');
+  jest.advanceTimersByTime(4 * 60_000);
+
+  await documents.sharePdf('%PDF', 'application.pdf');
+  jest.advanceTimersByTime(4 * 60_000);
+
+  expect(mockFiles.size).toBe(1);
 });
 
 test('deletes at start a copy that a terminated run left', () => {
