@@ -3,6 +3,7 @@ import { removeSeparators } from './text.js';
 const MOBILE_PATTERN = /^(010\d{8}|01[16-9]\d{7,8})$/;
 const LANDLINE_PATTERN = /^(02|03[1-3]|04[1-4]|05[1-5]|06[1-4]|070|050\d)\d{7,8}$/;
 const BUSINESS_PATTERN = /^1[568]\d{6}$/;
+const TOLL_FREE_PATTERN = /^080\d{7,8}$/;
 
 function toNationalDigits(text) {
   return removeSeparators(text).replace(/^\+?820?/, '0');
@@ -14,10 +15,10 @@ export function parseMobilePhone(text) {
   return MOBILE_PATTERN.test(digits) ? digits : null;
 }
 
-/** Returns the national digits of a Korean mobile, landline or business number, or null. */
+/** Returns the national digits of a Korean mobile, landline, business or 080 number, or null. */
 export function parsePhone(text) {
   const digits = toNationalDigits(text);
-  const patterns = [MOBILE_PATTERN, LANDLINE_PATTERN, BUSINESS_PATTERN];
+  const patterns = [MOBILE_PATTERN, LANDLINE_PATTERN, BUSINESS_PATTERN, TOLL_FREE_PATTERN];
   return patterns.some((pattern) => pattern.test(digits)) ? digits : null;
 }
 

@@ -43,6 +43,13 @@ for (const text of ['0101234123', '02-345-6789', '010-2345-678a']) {
   test(`parseMobilePhone rejects "${text}"`, () => assert.equal(parseMobilePhone(text), null));
 }
 
-for (const text of ['02-345-6789', '02-3456-7890', '063-234-5678', '010-2345-6789', '1577-1000']) {
+for (const text of [
+  '02-345-6789',
+  '02-3456-7890',
+  '063-234-5678',
+  '010-2345-6789',
+  '1577-1000',
+  '080-123-4567',
+]) {
   test(`formatPhone restores "${text}"`, () => assert.equal(formatPhone(parsePhone(text)), text));
 }
