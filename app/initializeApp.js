@@ -6,8 +6,8 @@ import { hydrateDeviceStore } from '@/stores/deviceStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 /** Connects the stores and the API client to `adapters`. It needs no network. */
-export async function initializeApp({ apiUrl, network, secureStore, storage }) {
-  hydrateDeviceStore(useSettingsStore, storage);
+export async function initializeApp({ apiUrl, crashReporter, network, secureStore, storage }) {
+  hydrateDeviceStore(useSettingsStore, storage, crashReporter.reportError);
   applyLanguage(useSettingsStore.getState().language);
   useSettingsStore.subscribe(({ language }) => applyLanguage(language));
 
@@ -18,6 +18,6 @@ export async function initializeApp({ apiUrl, network, secureStore, storage }) {
     onUnauthorized: () => clearCredentials(secureStore),
   });
 
-  hydrateDeviceStore(useAuthStore, storage);
+  hydrateDeviceStore(useAuthStore, storage, crashReporter.reportError);
   await restoreCredentials(secureStore);
 }

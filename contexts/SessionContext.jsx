@@ -8,6 +8,7 @@ import { createOutboxFlusher } from '@/stores/outboxSync';
 import { createKeyValueStorage } from '@/stores/persistence';
 import { useAdapters } from './AdaptersContext';
 import { createRequiredContext } from './createRequiredContext';
+import { useToast } from './ToastContext';
 
 // Increment when the shape of a persisted response changes. The cache is then refetched.
 const READ_CACHE_VERSION = '1';
@@ -17,8 +18,8 @@ const [SessionContext, useSession] = createRequiredContext('SessionProvider');
 /** Returns the signed-in account's data (see createAccountData) and `flushOutbox`. */
 export { useSession };
 
-function createSession(adapters, accountId) {
-  const accountData = createAccountData(adapters, accountId);
+function createSession(adapters, accountId, onWriteError) {
+  const accountData = createAccountData(adapters, accountId, onWriteError);
   return {
     ...accountData,
     flushOutbox: createOutboxFlusher(accountData.getStore(outboxStore), accountData.secureStore),
@@ -45,7 +46,10 @@ function buildReadCacheOptions(storage) {
 
 export function SessionProvider({ accountId, children }) {
   const adapters = useAdapters();
-  const [session] = useState(() => createSession(adapters, accountId));
+  const { showError } = useToast();
+  const [session] = useState(() =>
+    createSession(adapters, accountId, () => showError({ code: 'storage_write_failed' })),
+  );
   const [persistOptions] = useState(() => buildReadCacheOptions(session.storage));
 
   return (

@@ -6,7 +6,7 @@ import { buildPersistOptions, createStoreStorage } from './persistence';
 const secureKeyStore = { name: 'secureKeys', version: 1, initialState: { keys: [] } };
 
 /** Everything that one account keeps on the device: files, secure items and stores. */
-export function createAccountData(adapters, accountId) {
+export function createAccountData(adapters, accountId, onWriteError) {
   const directory = `accounts/${accountId}`;
   const storesByName = new Map();
   let isErased = false;
@@ -26,7 +26,10 @@ export function createAccountData(adapters, accountId) {
         ...definition.initialState,
         ...definition.createActions?.(set, get),
       });
-      const options = { ...buildPersistOptions(definition), storage: createStoreStorage(storage) };
+      const options = {
+        ...buildPersistOptions(definition),
+        storage: createStoreStorage(storage, onWriteError),
+      };
       storesByName.set(definition.name, createStore(persist(createState, options)));
     }
     return storesByName.get(definition.name);

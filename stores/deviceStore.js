@@ -15,7 +15,7 @@ export function createDeviceStore(definition) {
   );
 }
 
-export function hydrateDeviceStore(store, storage) {
-  store.persist.setOptions({ storage: createStoreStorage(storage) });
+export function hydrateDeviceStore(store, storage, onWriteError) {
+  store.persist.setOptions({ storage: createStoreStorage(storage, onWriteError) });
   store.persist.rehydrate();
 }

@@ -9,12 +9,26 @@ export function createKeyValueStorage(storage) {
   };
 }
 
-export function createStoreStorage(storage) {
-  return createJSONStorage(() => createKeyValueStorage(storage));
+/**
+ * A write that fails, as on a full device, calls `onWriteError(error)` instead of throwing from
+ * `setState`. The state stays in memory, and the store's next write saves all of it.
+ */
+export function createStoreStorage(storage, onWriteError) {
+  const keyValueStorage = createKeyValueStorage(storage);
+
+  function setItem(name, text) {
+    try {
+      keyValueStorage.setItem(name, text);
+    } catch (error) {
+      onWriteError(error);
+    }
+  }
+
+  return createJSONStorage(() => ({ ...keyValueStorage, setItem }));
 }
 
 /** Returns `initialState` overridden by each stored value that has the expected type. */
-export function restoreState(initialState, storedState) {
+function restoreState(initialState, storedState) {
   const entries = Object.entries(initialState).map(([key, initialValue]) => {
     const storedValue = storedState?.[key] ?? initialValue;
     const hasExpectedType =

@@ -4,7 +4,7 @@ export function createMockStorage() {
   return {
     files,
     readText: (path) => files.get(path) ?? null,
-    writeText: (path, text) => void files.set(path, text),
+    writeText: jest.fn((path, text) => void files.set(path, text)),
     importFile: async (path, sourceUri) => void files.set(path, sourceUri),
     getFileUri: async (path) => `file:///documents/${path}`,
     createUploadPart: async (path, options) => ({ uri: `file:///documents/${path}`, ...options }),
