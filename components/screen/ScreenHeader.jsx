@@ -1,14 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { IconButton } from '../IconButton';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 
+/** `onBack` replaces leaving the screen, for the header's Back button and for Android's. */
 export function ScreenHeader({ title, action, progress, onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasBack = Boolean(onBack) || navigation.canGoBack();
+  useAndroidBack(onBack);
 
   return (
     <View className="gap-1 py-2 pr-5">
