@@ -13,11 +13,15 @@ export function Chip({
 }) {
   const color = isSelected ? 'white' : 'default';
   const idleBackground = isOnCard ? 'bg-gray-100' : 'bg-white';
+  const stateProps =
+    role === 'button'
+      ? { accessibilityState: { selected: isSelected } }
+      : { 'aria-checked': isSelected };
   return (
     <Touchable
       label={label}
       role={role}
-      aria-checked={role === 'button' ? undefined : isSelected}
+      {...stateProps}
       onPress={onPress}
       className={`max-w-full min-w-12 flex-row items-center justify-center gap-1 rounded-3xl px-4 py-1 ${isSelected ? 'bg-purple-700' : idleBackground}`}
     >

@@ -1,10 +1,13 @@
-import { useAnnouncedError } from '@/hooks/useAnnouncedError';
+import { useTranslation } from 'react-i18next';
+import { getErrorMessage } from '@/locales/errorMessages';
 import { Notice } from './Notice';
 
 /** Shows why a write failed. Renders nothing if `error` is null. */
 export function ErrorNotice({ error }) {
-  const message = useAnnouncedError(error);
-  if (!message) return null;
+  const { t } = useTranslation();
+  if (!error) return null;
+
+  const message = getErrorMessage(error, t);
   return error.code === 'offline' ? (
     <Notice role="alert" tone="amber" icon="cloud-offline" title={message} />
   ) : (

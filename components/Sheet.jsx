@@ -38,6 +38,7 @@ export function Sheet({ isVisible, title, footer, isFullHeight = false, onClose,
           <View
             className={`shrink rounded-t-3xl bg-white ${isFullHeight ? 'grow' : ''}`}
             style={{ paddingBottom: insets.bottom + 16 }}
+            onAccessibilityEscape={onClose}
           >
             <View className="flex-row items-center gap-2 px-5 pb-3 pt-5">
               <Text variant="heading" role="heading" className="flex-1">

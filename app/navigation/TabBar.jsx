@@ -1,13 +1,15 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components';
 import { fontSizes, shadows } from '@/constants/theme';
 import { useTextScale } from '@/hooks/useTextScale';
 
 // Five labels share one row, so they grow only as far as the screen's width allows.
 const MAX_FONT_SIZE_PER_WIDTH = 1 / 24;
+// iOS has no trait for the role `tab`, so VoiceOver would read the label as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ tabs, state, navigation, insets }) {
   const { t } = useTranslation();
@@ -32,7 +34,7 @@ export function TabBar({ tabs, state, navigation, insets }) {
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               label={t(`tabs.${name}`)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

@@ -19,7 +19,7 @@ function Choice({ option, role, isSelected, onPress }) {
     <Touchable
       role={role}
       label={option.label}
-      accessibilityHint={option.description}
+      accessibilityHint={[option.badge, option.description].filter(Boolean).join('. ')}
       aria-checked={isSelected}
       onPress={onPress}
       className={`min-h-16 flex-row items-center gap-3 rounded-2xl border-2 bg-white px-4 py-3 ${isSelected ? 'border-purple-600' : 'border-gray-200'}`}

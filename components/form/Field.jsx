@@ -1,15 +1,19 @@
 import { useContext, useImperativeHandle, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ScrollContext } from '@/contexts/ScrollContext';
-import { useAnnouncedError } from '@/hooks/useAnnouncedError';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { getErrorMessage } from '@/locales/errorMessages';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 /** The label, hint and error around an input. `ref.focus()` scrolls it into view. */
 export function Field({ ref, label, hint, errorCode, children }) {
+  const { t } = useTranslation();
   const viewRef = useRef(null);
   const scrollToView = useContext(ScrollContext);
-  const errorMessage = useAnnouncedError(errorCode && { code: errorCode });
+  const errorMessage = errorCode ? getErrorMessage({ code: errorCode }, t) : null;
+  useAnnouncement(errorMessage && label ? `${label}: ${errorMessage}` : errorMessage);
   useImperativeHandle(ref, () => ({ focus: () => scrollToView?.(viewRef.current) }));
 
   return (
@@ -35,6 +39,11 @@ export function Field({ ref, label, hint, errorCode, children }) {
       ) : null}
     </View>
   );
+}
+
+/** A phone has no `aria-invalid`, so the screen reader gets an input's error as its hint. */
+export function getAccessibilityHint({ hint, errorCode }) {
+  return errorCode ? getErrorMessage({ code: errorCode }) : hint;
 }
 
 export function getInputBoxClassName({ errorCode, isFocused }) {

@@ -1,8 +1,9 @@
+import { Keyboard } from 'react-native';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { Field, getInputBoxClassName } from './Field';
+import { Field, getAccessibilityHint, getInputBoxClassName } from './Field';
 
 /** An input box that shows `valueText` and opens a sheet. */
 export function PickerField({
@@ -15,11 +16,19 @@ export function PickerField({
 }) {
   const isStacked = useIsStackedLayout();
   const text = valueText || placeholder;
+
+  function openPicker() {
+    // An input that kept the focus would reopen the keyboard when the sheet closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field {...fieldProps}>
       <Touchable
         label={`${fieldProps.label}: ${text}`}
-        onPress={onPress}
+        accessibilityHint={getAccessibilityHint(fieldProps)}
+        onPress={openPicker}
         className={getInputBoxClassName(fieldProps)}
       >
         {icon && !isStacked && <Icon name={icon} size={22} color="gray" />}

@@ -14,6 +14,7 @@ export function SwitchRow({ label, value, onChange, icon, tone, description }) {
     <ListRow
       role="switch"
       label={label}
+      accessibilityHint={description}
       aria-checked={value}
       icon={icon}
       tone={tone}

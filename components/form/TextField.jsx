@@ -10,7 +10,7 @@ import {
 import { useIsStackedLayout, useTextScale } from '@/hooks/useTextScale';
 import { Icon } from '../Icon';
 import { scaleFontSize } from '../Text';
-import { Field, getInputBoxClassName } from './Field';
+import { Field, getAccessibilityHint, getInputBoxClassName } from './Field';
 
 /**
  * Other props go to TextInput. Pass no `maxLength` and no formatter for Hangul, because both break
@@ -40,6 +40,7 @@ export function TextField({
         <TextInput
           aria-label={accessibilityLabel}
           aria-invalid={Boolean(errorCode)}
+          accessibilityHint={getAccessibilityHint({ hint, errorCode })}
           allowFontScaling={false}
           autoCorrect={false}
           placeholderTextColor={colors.gray[500]}
