@@ -6,6 +6,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getEvent, joinEvent } from '@/services/eventService';
 import { queryClient } from '@/services/queryClient';
 import { EventFacts } from './EventFacts';
+import { ReadContentButton } from './ReadContentButton';
 import { Reader } from './Reader';
 
 const NOTICES_BY_STATUS = {
@@ -48,17 +49,16 @@ export function EventScreen({ route }) {
   return (
     <Screen
       title={t('content.sections.events')}
+      headerAction={query.data && <ReadContentButton content={query.data} />}
       onRefresh={query.refetch}
       footer={query.data && <EntryControls event={query.data} />}
     >
       <QueryState query={query}>
         {(event) => (
-          <>
-            <Reader category="event" {...event}>
-              <EventFacts event={event} />
-            </Reader>
+          <Reader category="event" {...event}>
+            <EventFacts event={event} />
             <Notice message={t('events.terms')} />
-          </>
+          </Reader>
         )}
       </QueryState>
     </Screen>

@@ -21,10 +21,6 @@ function Block({ type, marker, text }) {
   );
 }
 
-export function getSpokenText({ title, body }) {
-  return [title, ...parseArticleBody(body).map(({ text }) => text)].join('\n');
-}
-
 /** The full text of an article or an event. `children` go between the title and the body. */
 export function Reader({ category, title, body, children }) {
   return (

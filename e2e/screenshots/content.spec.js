@@ -8,6 +8,13 @@ async function openTab(page, role, tabName) {
   await tapTab(page, tabName);
 }
 
+function mockEmptyList(page, pathSuffix) {
+  return page.route(
+    ({ pathname }) => pathname.endsWith(pathSuffix),
+    (route) => route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+}
+
 test('news lists', async ({ page }) => {
   await openTab(page, 'family', 'News');
   await captureScreen(page, 'content/articles');
@@ -16,9 +23,7 @@ test('news lists', async ({ page }) => {
   await tapRadio(page, 'Events');
   await captureScreen(page, 'content/events');
 
-  await page.route('**/events?*', (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
+  await mockEmptyList(page, '/events');
   await tapRadio(page, 'Upcoming');
   await captureScreen(page, 'content/events-empty');
   await captureQueryStates(page, 'content/news');
@@ -67,4 +72,28 @@ test('event publishing', async ({ page }) => {
   await tapButton(page, /Entrants/);
   await captureScreen(page, 'content/event-entrants');
   await captureQueryStates(page, 'content/event-entrants');
+});
+
+test('first article', async ({ page }) => {
+  await mockEmptyList(page, '/articles');
+  await openTab(page, 'operator', 'Content');
+  await captureScreen(page, 'content/publishing-empty');
+  await tapButton(page, 'Write an article');
+  await tapButton(page, 'Publish');
+  await captureScreen(page, 'content/article-editor-invalid');
+});
+
+test('editor states', async ({ page }) => {
+  await mockEmptyList(page, '/entries');
+  await openTab(page, 'operator', 'Content');
+  await tapRadio(page, 'Events');
+  await tapButton(page, /큰 글씨/);
+  await tapButton(page, /Entrants/);
+  await captureScreen(page, 'content/event-entrants-empty');
+  await tapButton(page, 'Back');
+  await captureScreen(page, 'content/event-editor');
+  await tapButton(page, 'Unpublish');
+  await captureScreen(page, 'content/unpublish');
+  await tapButton(page, 'Cancel');
+  await captureQueryStates(page, 'content/editor');
 });

@@ -43,6 +43,17 @@ test('reads a Korean article aloud in Korean, without its markup', async () => {
   );
 });
 
+test('reads an event aloud', async () => {
+  const { adapters, user } = await renderScreen(EventScreen, {
+    params: { eventId: event.id },
+    handlers: { 'GET /events/event-1': event },
+  });
+
+  await user.press(await screen.findByRole('button', { name: 'Read aloud' }));
+
+  expect(adapters.speech.speak.mock.lastCall[0]).toContain(event.title);
+});
+
 test.each([
   [{ remainingEntries: 0 }, 'All entries are taken.'],
   [{ phase: 'ended' }, 'This event has ended.'],
