@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Button, Card, Divider, Notice, ReadAloudButton, Screen } from '@/components';
 import { useCard } from '@/hooks/useCards';
-import { useTextScale } from '@/hooks/useTextScale';
+import { useIsStackedLayout, useTextScale } from '@/hooks/useTextScale';
 import { useToday } from '@/hooks/useToday';
 import { CapUsage } from './CapUsage';
 import { CostBar, CostSummary } from './CostSummary';
@@ -24,6 +24,8 @@ export function CostCalculatorScreen({ route }) {
   const { t } = useTranslation();
   const year = Number(useToday().slice(0, 4));
   const isShortScreen = useWindowDimensions().height / useTextScale() < MIN_UNSCROLLED_HEIGHT;
+  // With large text the summary fills the screen and its rows wrap, so it follows the inputs.
+  const isStacked = useIsStackedLayout();
   const { data: card } = useCard(cardId);
   const knownGrade = useKnownGrade(card);
   const { plan, updatePlan, canAddService, addService, replaceService, removeService } =
@@ -35,9 +37,9 @@ export function CostCalculatorScreen({ route }) {
     <Screen
       title={t('costs.title')}
       headerAction={<ReadAloudButton text={describeCost(t, cost, plan)} />}
-      footer={(isCombined || isShortScreen) && <CostBar cost={cost} />}
+      footer={(isCombined || isShortScreen || isStacked) && <CostBar cost={cost} />}
     >
-      <CostSummary cost={cost} />
+      {!isStacked && <CostSummary cost={cost} />}
       <Card>
         <GradeField
           value={plan.grade}
@@ -73,6 +75,7 @@ export function CostCalculatorScreen({ route }) {
         plan={plan}
         onChange={(reductionCategory) => updatePlan({ reductionCategory })}
       />
+      {isStacked && <CostSummary cost={cost} />}
       {cost.isPriced && <CapUsage cost={cost} />}
       <Notice icon="calendar-outline" message={describeFeeYear(t, cost, year)} />
       <Notice message={t('costs.exclusions')} />

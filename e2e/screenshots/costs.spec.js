@@ -62,3 +62,15 @@ test('fee tables', async ({ page }) => {
   await tapButton(page, 'Back');
   await captureQueryStates(page, 'costs/fee-tables');
 });
+
+for (const [routeName, name] of [
+  ['FeeYear', 'fee-year'],
+  ['FeeEditor', 'fee-editor'],
+]) {
+  test(`${name} states`, async ({ page }) => {
+    await openApp(page, await createUser('operator'));
+    await navigateTo(page, routeName, { year: 2027, section: 'monthlyCap' });
+    await getText(page, 'Monthly cap').waitFor();
+    await captureQueryStates(page, `costs/${name}`);
+  });
+}
