@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Heading } from '@/components';
 import { useTestResults } from '@/hooks/useTestResults';
-import { ResultRow } from './results/ResultRow';
+import { PastResultRow } from './results/PastResultRow';
 
 /** The card's latest detailed result and latest quick result. */
 export function CardTestResults({ card }) {
@@ -18,7 +18,7 @@ export function CardTestResults({ card }) {
       <Heading title={t('tests.latestResults')} description={t('tests.estimatesOnly')} />
       <View className="-mb-2">
         {latestResults.map((result) => (
-          <ResultRow key={result.id} result={result} showsName={false} />
+          <PastResultRow key={result.id} result={result} showsName={false} />
         ))}
       </View>
     </Card>

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { DetailedTestIntro } from './DetailedTestIntro';
 import { DetailedQuestionCard } from './questions/DetailedQuestionCard';
 import { listDetailedQuestions } from './questions/detailedQuestions';
@@ -11,7 +12,8 @@ export function DetailedTestScreen({ navigation }) {
   const { t } = useTranslation();
   const { cardId, ...flowProps } = useTestSession('detailed');
   const [isStarted, setIsStarted] = useState(Object.keys(flowProps.answers).length > 0);
-  const questions = useMemo(() => listDetailedQuestions(t), [t]);
+  const isCompact = useIsStackedLayout();
+  const questions = useMemo(() => listDetailedQuestions(t, { isCompact }), [isCompact, t]);
 
   if (!isStarted) return <DetailedTestIntro cardId={cardId} onStart={() => setIsStarted(true)} />;
   return (

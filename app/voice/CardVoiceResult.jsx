@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Heading } from '@/components';
 import { useVoiceResults } from '@/hooks/useVoiceResults';
-import { ResultRow } from './results/ResultRow';
+import { VoiceResultRow } from './results/VoiceResultRow';
 
 export function CardVoiceResult({ card }) {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export function CardVoiceResult({ card }) {
   return (
     <Card spacing="compact">
       <Heading title={t('voice.title')} description={t('voice.notice')} />
-      <ResultRow result={latestResult} />
+      <VoiceResultRow result={latestResult} />
       <Button
         variant="secondary"
         label={t('voice.history.open')}

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Text } from '@/components';
 import { useAdapters } from '@/contexts/AdaptersContext';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { StepScreen } from './StepScreen';
 import { VoiceIllustration } from './VoiceIllustration';
 
 export function PermissionDeniedStep({ onRetry, onBack }) {
   const { t } = useTranslation();
   const { linking } = useAdapters();
+  const isStacked = useIsStackedLayout();
   const instructions = t('voice.permission.instructions');
   const footer = (
     <>
@@ -28,7 +30,7 @@ export function PermissionDeniedStep({ onRetry, onBack }) {
       onBack={onBack}
     >
       <Card>
-        <VoiceIllustration variant="blocked" />
+        {!isStacked && <VoiceIllustration variant="blocked" />}
         <Text className="text-center">{instructions}</Text>
       </Card>
     </StepScreen>

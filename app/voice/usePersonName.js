@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useCard } from '@/hooks/useCards';
+import { useRecipientName } from '../assessments/useRecipientName';
 
 /** A null `cardId` is the user. The name is empty while the cards load. */
 export function usePersonName(cardId) {
   const { t } = useTranslation();
-  const { data: card } = useCard(cardId);
-  if (!cardId) return t('voice.myself');
-  return card ? t('common.personName', { name: card.name }) : '';
+  const recipientName = useRecipientName(cardId);
+  return cardId ? (recipientName ?? '') : t('voice.myself');
 }

@@ -43,6 +43,18 @@ test('settings', async ({ page }) => {
     await navigateTo(page, routeName);
     await captureScreen(page, `settings/${name}`);
   }
+  await tapButton(page, 'Delete account');
+  await captureScreen(page, 'settings/delete-account-confirm');
+});
+
+test('offline sign-out', async ({ page, context }) => {
+  await openApp(page, await createUser());
+  await tapTab(page, 'Settings');
+  await context.setOffline(true);
+  await tapButton(page, 'Sign out');
+  await tapButton(page.getByRole('dialog'), 'Sign out');
+  await page.getByRole('button', { name: 'Sign out on this phone only' }).waitFor();
+  await captureScreen(page, 'settings/sign-out-offline');
 });
 
 test('operator data', async ({ page }) => {

@@ -126,3 +126,17 @@ test('eligibility check', async ({ page }) => {
     await tapButton(page, 'Check again');
   }
 });
+
+test('history states', async ({ page }) => {
+  await openTestsTab(page);
+  await navigateTo(page, 'TestHistory');
+  await captureScreen(page, 'assessments/history-empty');
+  await captureQueryStates(page, 'assessments/history');
+});
+
+test('summary states', async ({ page }) => {
+  await openTestsTab(page);
+  await navigateTo(page, 'TestSummary', { resultId: 'deleted' });
+  await captureScreen(page, 'assessments/summary-not-found');
+  await captureQueryStates(page, 'assessments/summary');
+});

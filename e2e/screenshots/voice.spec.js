@@ -60,6 +60,8 @@ test('preparation and recording', async ({ page, context }) => {
   await captureRecording(page, 'voice/reading-recording', 18);
   await tapButton(page, "I've finished reading");
 
+  await getText(page, PICTURE_HEADING).waitFor();
+  await captureScreen(page, 'voice/picture');
   await tapButton(page, 'Enlarge the picture');
   await captureScreen(page, 'voice/picture-enlarged');
   await tapButton(page, 'Close');
@@ -73,7 +75,7 @@ test('preparation and recording', async ({ page, context }) => {
   await captureScreen(page, 'voice/review');
 });
 
-test('upload and quality checks', async ({ page }) => {
+test('upload and quality checks', async ({ page, context }) => {
   const { card } = await openVoiceCheck(page);
   await completeRoomCheck(page);
   await tapButton(page, "Skip if you can't read it");
@@ -83,6 +85,10 @@ test('upload and quality checks', async ({ page }) => {
   await captureScreen(page, 'voice/uploading');
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'voice/upload-failed');
+  await context.setOffline(true);
+  await tapButton(page, 'Retry');
+  await captureScreen(page, 'voice/upload-offline');
+  await context.setOffline(false);
 
   await tapButton(page, 'Back');
   await navigateTo(page, 'VoiceCheck', { cardId: card.id });
@@ -125,4 +131,26 @@ test('result and history', async ({ page }) => {
   await navigateTo(page, 'VoiceHistory', { cardId: null });
   await captureScreen(page, 'voice/history-empty');
   await captureQueryStates(page, 'voice/history');
+});
+
+test('result states', async ({ page }) => {
+  const items = ['low', 'elevated'].map((estimate) => buildVoiceResult({ id: estimate, estimate }));
+  await page.route(`${API_URL}/voice-results`, (route) => route.fulfill({ json: { items } }));
+  await openApp(page, await createUser());
+
+  for (const { id } of items) {
+    await navigateTo(page, 'VoiceResult', { resultId: id });
+    await captureScreen(page, `voice/result-${id}`);
+  }
+  await tapButton(page, 'Delete this result');
+  await captureScreen(page, 'voice/result-delete');
+  await tapButton(page, 'Cancel');
+  await captureQueryStates(page, 'voice/result');
+});
+
+test('person states', async ({ page }) => {
+  await openApp(page, await createUser());
+  await navigateTo(page, 'VoiceCheck');
+  await captureScreen(page, 'voice/person-without-cards');
+  await captureQueryStates(page, 'voice/person');
 });

@@ -39,7 +39,7 @@ export async function openVoiceCheck(page, { isMicrophoneAllowed = true } = {}) 
 }
 
 export async function giveConsent(page) {
-  await tapCheckbox(page, 'The speaker agrees');
+  await tapCheckbox(page, '김순자 agrees');
   await tapButton(page, 'Agree and continue');
 }
 

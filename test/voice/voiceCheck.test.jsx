@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { voiceFeature } from '@/app/voice';
 import { buildVoiceResult } from '@/server/dev/fixtures/voiceScores';
 import { createMockAdapters } from '../support/adapters';
+import { buildCard } from '../support/fixtures';
 import { buildList, respondWithError } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
@@ -48,6 +49,44 @@ async function startDescription() {
   await screen.findByRole('timer');
   return { adapters, user, recorder: adapters.recorder };
 }
+
+function renderPreparation(cards) {
+  return renderScreen(screens.VoiceCheck, {
+    params: { cardId: 'card-1' },
+    handlers: { 'GET /cards': buildList(cards) },
+  });
+}
+
+test('lists a user who has a card of their own only once', async () => {
+  await renderPreparation([buildCard({ relation: 'self' }), buildCard({ id: 'card-2' })]);
+
+  expect(await screen.findAllByRole('radio', { name: /김순자/ })).toHaveLength(2);
+  expect(screen.queryByRole('radio', { name: 'Myself' })).toBeNull();
+});
+
+test('does not ask who takes the check when there is only one person', async () => {
+  await renderScreen(screens.VoiceCheck, { handlers: { 'GET /cards': buildList([]) } });
+
+  await waitFor(() => expect(screen.queryByLabelText('Loading')).toBeNull());
+
+  expect(screen.queryByText('Who is taking the check?')).toBeNull();
+});
+
+test('names the speaker in the consent', async () => {
+  const { user } = await renderPreparation([buildCard()]);
+
+  await user.press(await findButton('Next'));
+
+  expect(await screen.findByRole('checkbox', { name: /^김순자 agrees/ })).toBeOnTheScreen();
+});
+
+test('reads aloud how to skip the passage', async () => {
+  const { adapters, user } = await renderDraft({ secondsByPart: { ambientAudio: 3 } });
+
+  await user.press(await findButton('Read aloud'));
+
+  expect(adapters.speech.speak.mock.lastCall[0]).toMatch(/tap Skip/);
+});
 
 test('does not request the microphone without consent', async () => {
   const { adapters, user } = await renderScreen(screens.VoiceCheck, {

@@ -1,5 +1,5 @@
 import { VOICE_BANDS } from '@naranhi/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { VoiceHistoryScreen } from '@/app/voice/results/VoiceHistoryScreen';
 import { VoiceResultScreen } from '@/app/voice/results/VoiceResultScreen';
 import { buildVoiceResult } from '@/server/dev/fixtures/voiceScores';
@@ -58,6 +58,16 @@ test('calls the dementia helpline', async () => {
   expect(adapters.linking.callPhone).toHaveBeenCalledWith('1899-9988');
 });
 
+test('Done closes the result', async () => {
+  const { user } = await renderResult();
+
+  await user.press(screen.getByRole('button', { name: 'Done' }));
+
+  await waitFor(() =>
+    expect(screen.queryByText('Signal in the speech', { includeHiddenElements: true })).toBeNull(),
+  );
+});
+
 test('deletes a result only after confirmation', async () => {
   const { api, user } = await renderResult();
 
@@ -65,7 +75,7 @@ test('deletes a result only after confirmation', async () => {
   expect(api.listRequests('DELETE')).toEqual([]);
   await user.press(screen.getByRole('button', { name: 'Delete' }));
 
-  expect(await screen.findByText('Result deleted')).toBeOnTheScreen();
+  expect(await screen.findByText('Result deleted.')).toBeOnTheScreen();
 });
 
 test("charts only the selected person's results, oldest first", async () => {

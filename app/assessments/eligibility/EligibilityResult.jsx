@@ -6,13 +6,12 @@ import {
   Card,
   DetailRow,
   Heading,
-  IconCircle,
   ListRow,
   Notice,
   ReadAloudButton,
   RowGroup,
   Screen,
-  Text,
+  StatusCard,
 } from '@/components';
 import { DISABILITY_SUPPORT_PHONE, INSURER_PHONE } from '@/constants/phoneNumbers';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -61,15 +60,7 @@ export function EligibilityResult({ answers, cardId, onRestart }) {
       headerAction={<ReadAloudButton text={`${statusText}\n${reasonText}`} />}
       footer={<ResultActions isEligible={status === 'eligible'} cardId={cardId} />}
     >
-      <Card spacing="compact" className="items-center">
-        <IconCircle {...STATUS_ICONS[status]} size={80} />
-        <Text variant="question" role="heading" className="text-center">
-          {statusText}
-        </Text>
-        <Text color="gray" className="text-center">
-          {reasonText}
-        </Text>
-      </Card>
+      <StatusCard {...STATUS_ICONS[status]} title={statusText} description={reasonText} />
       {reason === 'disabilitySupport' && (
         <RowGroup>
           <ListRow

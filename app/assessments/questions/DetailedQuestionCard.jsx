@@ -2,14 +2,24 @@ import { View } from 'react-native';
 import { Card, Divider, Heading, IconCircle, Text } from '@/components';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
 
+/** Large text omits the area and the official label, so that the options stay in view. */
 export function DetailedQuestionCard({ question }) {
   const { section, officialLabel, text, hint } = question;
-  const isStacked = useIsStackedLayout();
 
+  if (useIsStackedLayout()) {
+    return (
+      <View className="gap-1">
+        <Text variant="caption" isBold color="purple">
+          {section.description}
+        </Text>
+        <Heading title={text} description={hint} />
+      </View>
+    );
+  }
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        {!isStacked && <IconCircle icon={section.icon} tone={section.tone} size={48} />}
+        <IconCircle icon={section.icon} tone={section.tone} size={48} />
         <View className="flex-1">
           <Text isBold>{section.title}</Text>
           <Text variant="secondary" color="gray">

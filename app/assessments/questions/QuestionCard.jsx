@@ -3,14 +3,15 @@ import { Card, IconCircle, Text } from '@/components';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { useRecipientName } from '../useRecipientName';
 
-/** A centered question. Large text takes the icon's space, so that the options stay in view. */
+/** A centered question. Large text omits the icon and the line break, to keep the options in view. */
 export function QuestionCard({ question, cardId, children }) {
   const recipientName = useRecipientName(cardId);
-  const hasIcon = !useIsStackedLayout() && Boolean(question.icon);
+  const isStacked = useIsStackedLayout();
+  const hasIcon = !isStacked && Boolean(question.icon);
 
   return (
     <Card>
-      <View className={`items-center gap-4 ${hasIcon ? 'py-4' : ''}`}>
+      <View className={`items-center ${hasIcon ? 'gap-4 py-4' : 'gap-2'}`}>
         {hasIcon && <IconCircle icon={question.icon} tone={question.tone} size={104} />}
         <View className="gap-1">
           {recipientName && (
@@ -19,7 +20,7 @@ export function QuestionCard({ question, cardId, children }) {
             </Text>
           )}
           <Text variant="question" role="heading" className="text-center">
-            {question.text}
+            {isStacked ? question.text.replace('\n', ' ') : question.text}
           </Text>
         </View>
         <Text variant="secondary" color="gray" className="text-center">

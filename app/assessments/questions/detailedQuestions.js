@@ -2,13 +2,14 @@ import { DETAILED_TEST_AREAS } from '@naranhi/domain';
 import { AREA_ICONS } from '../testCatalog';
 
 /** A yes or no needs no example. Any other level has the item's own, or else its scale's. */
-function buildOption(t, { id, scaleId, allowedPoints }, points) {
+function buildOption(t, { id, scaleId, allowedPoints }, points, isCompact) {
   const levelKey = `testScales.${scaleId}.${points}`;
   const option = { value: points, label: t(`${levelKey}.label`) };
   if (allowedPoints.length === 2) return option;
 
   const example = t([`testItems.${id}.levels.${points}`, `${levelKey}.example`]);
-  return { ...option, description: `${t(`${levelKey}.official`)} · ${example}` };
+  const description = isCompact ? example : `${t(`${levelKey}.official`)} · ${example}`;
+  return { ...option, description };
 }
 
 function buildQuestion(t, id, { section, options }) {
@@ -22,7 +23,7 @@ function buildQuestion(t, id, { section, options }) {
   };
 }
 
-function listAreaQuestions(t, area) {
+function listAreaQuestions(t, area, isCompact) {
   return area.items.map((item, index) =>
     buildQuestion(t, item.id, {
       section: {
@@ -30,12 +31,13 @@ function listAreaQuestions(t, area) {
         title: `${t(`testAreas.${area.id}.name`)} ${index + 1}/${area.items.length}`,
         description: t(`detailedTest.periods.${area.observationPeriod}`),
       },
-      options: item.allowedPoints.map((points) => buildOption(t, item, points)),
+      options: item.allowedPoints.map((points) => buildOption(t, item, points, isCompact)),
     }),
   );
 }
 
-export function listDetailedQuestions(t) {
+/** With `isCompact`, the options omit the official name of their level. */
+export function listDetailedQuestions(t, { isCompact = false } = {}) {
   const dementiaQuestion = buildQuestion(t, 'hasDementia', {
     section: {
       icon: 'flag',
@@ -48,5 +50,8 @@ export function listDetailedQuestions(t) {
       { value: true, label: t('detailedTest.diagnosed') },
     ],
   });
-  return [...DETAILED_TEST_AREAS.flatMap((area) => listAreaQuestions(t, area)), dementiaQuestion];
+  return [
+    ...DETAILED_TEST_AREAS.flatMap((area) => listAreaQuestions(t, area, isCompact)),
+    dementiaQuestion,
+  ];
 }

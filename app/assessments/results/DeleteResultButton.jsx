@@ -1,21 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet } from '@/components';
 import { useToast } from '@/contexts/ToastContext';
-import { useTestResultWrites } from '@/hooks/useTestResults';
 
-export function DeleteResultButton({ resultId }) {
+/** Asks for confirmation, awaits `onDelete()`, and closes the result's screen. */
+export function DeleteResultButton({ onDelete }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useToast();
-  const { deleteResult } = useTestResultWrites();
   const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useMutation({
+    mutationFn: onDelete,
+    onSuccess() {
+      navigation.goBack();
+      showToast(t('testResult.deleted'));
+    },
+  });
 
-  function confirmDeletion() {
-    navigation.goBack();
-    deleteResult(resultId);
-    showToast(t('testResult.deleted'));
+  function openSheet() {
+    deletion.reset();
+    setIsConfirming(true);
   }
 
   return (
@@ -24,7 +30,7 @@ export function DeleteResultButton({ resultId }) {
         variant="destructiveText"
         icon="trash-outline"
         label={t('testResult.delete')}
-        onPress={() => setIsConfirming(true)}
+        onPress={openSheet}
       />
       <ConfirmSheet
         isDestructive
@@ -32,7 +38,9 @@ export function DeleteResultButton({ resultId }) {
         title={t('testResult.deleteTitle')}
         message={t('testResult.deleteMessage')}
         confirmLabel={t('common.delete')}
-        onConfirm={confirmDeletion}
+        isLoading={deletion.isPending}
+        error={deletion.error}
+        onConfirm={deletion.mutate}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '@/components';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { useRecipientName } from '../useRecipientName';
 import { EstimateScale } from './EstimateScale';
 import { describeEstimate, formatEstimate, formatTotal } from './estimateText';
 
 const ESTIMATES_WITHOUT_GRADE = ['none', 'unlikely'];
 
+/** Large text omits the scale, which would wrap and push the estimate notice out of view. */
 export function EstimateCard({ result }) {
   const { t } = useTranslation();
   const name = useRecipientName(result.cardId);
+  const isStacked = useIsStackedLayout();
   const isLongHeadline =
     result.requiresDementiaDiagnosis || ESTIMATES_WITHOUT_GRADE.includes(result.estimate);
 
@@ -31,7 +34,7 @@ export function EstimateCard({ result }) {
           {formatTotal(t, result)}
         </Text>
       </View>
-      <EstimateScale result={result} />
+      {!isStacked && <EstimateScale result={result} />}
       <Text variant="secondary" color="gray" className="text-center">
         {describeEstimate(t, result)}
       </Text>

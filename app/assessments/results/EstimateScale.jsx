@@ -2,7 +2,6 @@ import { GRADE_THRESHOLDS, QUICK_TEST_BANDS } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components';
-import { useIsStackedLayout } from '@/hooks/useTextScale';
 
 function listQuickSegments(t) {
   return QUICK_TEST_BANDS.map(({ id, minTotal, maxTotal }) => ({
@@ -32,7 +31,6 @@ function listGradeSegments(t, estimate) {
 /** Every possible estimate with its range of totals, from the least need to the most. */
 export function EstimateScale({ result }) {
   const { t } = useTranslation();
-  const widthClassName = useIsStackedLayout() ? 'min-w-[30%]' : '';
   const segments =
     result.kind === 'quick' ? listQuickSegments(t) : listGradeSegments(t, result.estimate);
 
@@ -41,7 +39,7 @@ export function EstimateScale({ result }) {
       {segments.map(({ estimate, label, range }) => {
         const isCurrent = estimate === result.estimate;
         return (
-          <View key={estimate} className={`grow gap-1 ${widthClassName}`}>
+          <View key={estimate} className="grow gap-1">
             <View
               className={`rounded-xl px-1.5 py-2 ${isCurrent ? 'bg-purple-600' : 'bg-gray-100'}`}
             >

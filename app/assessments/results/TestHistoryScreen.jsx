@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Card, ListScreen, Notice } from '@/components';
 import { NoResultsState } from './NoResultsState';
-import { ResultRow } from './ResultRow';
+import { PastResultRow } from './PastResultRow';
 import { usePastResults } from './usePastResults';
 
 export function TestHistoryScreen() {
@@ -14,7 +14,7 @@ export function TestHistoryScreen() {
       emptyState={<NoResultsState />}
       renderItem={(result) => (
         <Card spacing="rows">
-          <ResultRow result={result} />
+          <PastResultRow result={result} />
         </Card>
       )}
     />

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, QueryState, ReadAloudButton, Screen } from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useTestResult } from '@/hooks/useTestResults';
+import { useTestResult, useTestResultWrites } from '@/hooks/useTestResults';
 import { formatDate } from '@/locales/format';
 import { RejectedWrites } from '../../sync/RejectedWrites';
 import { AreaScores } from './AreaScores';
@@ -48,6 +48,7 @@ function ResultActions({ result: { kind, cardId } }) {
 function ResultContent({ result }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { deleteResult } = useTestResultWrites();
   const date = formatDate(getSeoulDate(result.createdAt));
 
   return (
@@ -73,7 +74,7 @@ function ResultContent({ result }) {
         </>
       )}
       <Notice icon="calendar-outline" message={t(`testResult.sources.${result.kind}`, { date })} />
-      <DeleteResultButton resultId={result.id} />
+      <DeleteResultButton onDelete={() => deleteResult(result.id)} />
     </>
   );
 }

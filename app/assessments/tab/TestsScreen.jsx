@@ -5,7 +5,7 @@ import { useAccountStore } from '@/hooks/useAccountStore';
 import { useSelectedCard } from '@/hooks/useCards';
 import { testProgressStore } from '@/stores/testProgressStore';
 import { NoResultsState } from '../results/NoResultsState';
-import { ResultRow } from '../results/ResultRow';
+import { PastResultRow } from '../results/PastResultRow';
 import { usePastResults } from '../results/usePastResults';
 import { TestMenu } from './TestMenu';
 import { UnfinishedTestCard } from './UnfinishedTestCard';
@@ -35,7 +35,7 @@ export function TestsScreen({ navigation }) {
           ) : (
             <RowGroup>
               {results.slice(0, RECENT_RESULT_COUNT).map((result) => (
-                <ResultRow key={result.id} result={result} />
+                <PastResultRow key={result.id} result={result} />
               ))}
               {results.length > RECENT_RESULT_COUNT && (
                 <Button

@@ -5,6 +5,7 @@ import { useDomainForm } from '@/hooks/useDomainForm';
 import { getProgress } from '../progress';
 import { StepScreen } from '../StepScreen';
 import { formatTopics, TopicRows } from '../TopicRows';
+import { usePersonName } from '../usePersonName';
 
 const TOPICS = [
   { messageKey: 'voice.consent.purpose', icon: 'mic', tone: 'purple' },
@@ -14,10 +15,25 @@ const TOPICS = [
 
 export function ConsentStep({ cardId, onNext, onBack }) {
   const { t } = useTranslation();
+  const name = usePersonName(cardId);
   const { control, handleSubmit } = useDomainForm({
     defaultValues: { hasVoiceConsent: false },
     validate: validateVoiceConsent,
   });
+  // The checkbox is in the footer, so that large text cannot push it out of view.
+  const footer = (
+    <>
+      <Card spacing="rows">
+        <FormField
+          control={control}
+          name="hasVoiceConsent"
+          as={Checkbox}
+          label={t(cardId ? 'voice.consent.speakerAgrees' : 'voice.consent.userAgrees', { name })}
+        />
+      </Card>
+      <Button label={t('voice.consent.submit')} onPress={handleSubmit(onNext)} />
+    </>
+  );
 
   return (
     <StepScreen
@@ -25,18 +41,10 @@ export function ConsentStep({ cardId, onNext, onBack }) {
       description={t('voice.consent.description')}
       spokenText={formatTopics(t, TOPICS)}
       progress={getProgress('consent')}
-      footer={<Button label={t('voice.consent.submit')} onPress={handleSubmit(onNext)} />}
+      footer={footer}
       onBack={onBack}
     >
       <TopicRows topics={TOPICS} />
-      <Card spacing="compact">
-        <FormField
-          control={control}
-          name="hasVoiceConsent"
-          as={Checkbox}
-          label={t(cardId ? 'voice.consent.speakerAgrees' : 'voice.consent.userAgrees')}
-        />
-      </Card>
     </StepScreen>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ChoiceList, Heading, Notice, QueryPlaceholder, Text } from '@/components';
 import { useCards } from '@/hooks/useCards';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { useToday } from '@/hooks/useToday';
 import { useVoiceResults } from '@/hooks/useVoiceResults';
 import { formatCardSummary } from '@/locales/format';
@@ -10,34 +11,30 @@ import { StepScreen } from '../StepScreen';
 import { VoiceIllustration } from '../VoiceIllustration';
 import { UnfinishedVoiceChecks } from './UnfinishedVoiceChecks';
 
-function PersonChoices({ cardId, onChange }) {
-  const { t } = useTranslation();
-  const today = useToday();
-  const cardsQuery = useCards();
-  if (!cardsQuery.data) return <QueryPlaceholder query={cardsQuery} skeletonCardCount={1} />;
-
-  const cardOptions = cardsQuery.data.map((card) => ({
+/** "Myself" is the user without a card. A user who has a card of their own appears only once. */
+function listPersonOptions(t, { cards, cardId, today }) {
+  const cardOptions = cards.map((card) => ({
     value: card.id,
     label: card.name,
     description: formatCardSummary(card, today),
   }));
-  return (
-    <ChoiceList
-      accessibilityLabel={t('voice.person.question')}
-      options={[...cardOptions, { value: null, label: t('voice.myself') }]}
-      value={cardId}
-      onChange={onChange}
-    />
-  );
+  const hasOwnCard = cards.some(({ relation }) => relation === 'self');
+  if (hasOwnCard && cardId !== null) return cardOptions;
+  return [...cardOptions, { value: null, label: t('voice.myself') }];
 }
 
 export function PersonStep({ cardId, onChange, onOpenDraft, onNext }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
+  const isStacked = useIsStackedLayout();
+  const cardsQuery = useCards();
   const { data: results = [] } = useVoiceResults();
+  const options = listPersonOptions(t, { cards: cardsQuery.data ?? [], cardId, today });
   const heading = t('voice.person.heading');
   const description = t('voice.person.description');
-  const question = t('voice.person.question');
+  const question = options.length > 1 ? t('voice.person.question') : '';
+  const hasIllustration = !isStacked || !question;
 
   return (
     <StepScreen
@@ -46,7 +43,7 @@ export function PersonStep({ cardId, onChange, onOpenDraft, onNext }) {
     >
       <UnfinishedVoiceChecks onOpen={onOpenDraft} />
       <Card isHero spacing="compact">
-        <VoiceIllustration variant="speaking" height={112} />
+        {hasIllustration && <VoiceIllustration variant="speaking" height={112} />}
         <Text variant="question" color="white" role="heading" className="mt-1 text-center">
           {heading}
         </Text>
@@ -54,10 +51,18 @@ export function PersonStep({ cardId, onChange, onOpenDraft, onNext }) {
           {description}
         </Text>
       </Card>
-      <View className="mt-2">
-        <Heading title={question} />
-      </View>
-      <PersonChoices cardId={cardId} onChange={onChange} />
+      {!cardsQuery.data && <QueryPlaceholder query={cardsQuery} skeletonCardCount={1} />}
+      {question ? (
+        <View className="mt-2 gap-3">
+          <Heading title={question} />
+          <ChoiceList
+            accessibilityLabel={question}
+            options={options}
+            value={cardId}
+            onChange={onChange}
+          />
+        </View>
+      ) : null}
       <Notice message={t('voice.notice')} />
       {results.some((result) => result.cardId === cardId) && (
         <Button

@@ -10,10 +10,10 @@ const LARGEST_SCALE_VARIANTS = { ko: 'body', en: 'secondary' };
 
 export function Passage() {
   const { language } = useTranslation().i18n;
-  const variants =
-    useTextScale() >= TEXT_SCALES.largest ? LARGEST_SCALE_VARIANTS : REGULAR_VARIANTS;
+  const isLargestScale = useTextScale() >= TEXT_SCALES.largest;
+  const variants = isLargestScale ? LARGEST_SCALE_VARIANTS : REGULAR_VARIANTS;
   return (
-    <Card>
+    <Card spacing="none" className={isLargestScale ? 'p-3' : 'p-5'}>
       <Text variant={variants[language]} isBold={false}>
         {READING_PASSAGES[language].sentences.join(' ')}
       </Text>

@@ -1,7 +1,7 @@
+import { SPOKEN_VOICE_PARTS } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow, RowGroup, Text } from '@/components';
-import { SPOKEN_VOICE_PARTS } from '@naranhi/domain';
 import { usePlayback } from './usePlayback';
 
 function PartRow({ part, durationSeconds, isPlaying, onToggle, onRepeat }) {

@@ -20,11 +20,14 @@ const ROOM_TOPICS = [
 ];
 
 function RoomGuide() {
+  const isStacked = useIsStackedLayout();
   return (
     <>
-      <Card>
-        <VoiceIllustration variant="quiet" height={96} />
-      </Card>
+      {!isStacked && (
+        <Card>
+          <VoiceIllustration variant="quiet" height={96} />
+        </Card>
+      )}
       <TopicRows topics={ROOM_TOPICS} />
     </>
   );
@@ -59,13 +62,17 @@ export function RecordingStep({ draftId, part, onClose }) {
   const isMicrophoneActive = phase === 'recording' || phase === 'busy';
   // With large text, the passage or the picture needs the whole screen during recording.
   const showsHeading = !(isMicrophoneActive && isStacked && part !== 'ambientAudio');
+  const spokenTextByPart = {
+    ambientAudio: formatTopics(t, ROOM_TOPICS),
+    readingAudio: t('voice.recording.skipHint'),
+  };
   const controls = <RecordingControls part={part} {...partRecorder} />;
 
   return (
     <StepScreen
       heading={showsHeading && t(`voice.parts.${part}.heading`)}
       description={t(`voice.parts.${part}.description`)}
-      spokenText={part === 'ambientAudio' && formatTopics(t, ROOM_TOPICS)}
+      spokenText={spokenTextByPart[part]}
       progress={showsHeading && getProgress(part)}
       footer={controls}
       onBack={onClose}

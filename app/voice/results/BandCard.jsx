@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Notice, Text } from '@/components';
 import { colors, tones } from '@/constants/theme';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { formatDate } from '@/locales/format';
 import { BAND_TONES } from '../BandBadge';
 import { usePersonName } from '../usePersonName';
@@ -32,12 +33,14 @@ function BandScale({ estimate }) {
   );
 }
 
+/** Large text omits the scale, which would push the notice out of view. */
 export function BandCard({ result }) {
   const { t } = useTranslation();
   const name = usePersonName(result.cardId);
+  const isStacked = useIsStackedLayout();
   const { estimate, createdAt } = result;
   return (
-    <Card>
+    <Card spacing={isStacked ? 'compact' : 'regular'}>
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="secondary" isBold>
           {name}
@@ -54,7 +57,7 @@ export function BandCard({ result }) {
           {t(`voice.bands.${estimate}`)}
         </Text>
       </View>
-      <BandScale estimate={estimate} />
+      {!isStacked && <BandScale estimate={estimate} />}
       <Notice tone="purple" title={t('voice.notice')} />
       <Text>{getBandExplanation(t, result)}</Text>
     </Card>

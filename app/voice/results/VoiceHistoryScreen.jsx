@@ -3,12 +3,12 @@ import { Button, Card, EmptyState, FilterChips, Heading, ListScreen, Notice } fr
 import { useCards } from '@/hooks/useCards';
 import { useVoiceResults } from '@/hooks/useVoiceResults';
 import { HistoryChart } from './HistoryChart';
-import { ResultRow } from './ResultRow';
+import { VoiceResultRow } from './VoiceResultRow';
 
 function renderResult(result) {
   return (
     <Card spacing="rows">
-      <ResultRow result={result} />
+      <VoiceResultRow result={result} />
     </Card>
   );
 }

@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow, QueryState, ReadAloudButton, RowGroup, Screen } from '@/components';
-import { useVoiceResults } from '@/hooks/useVoiceResults';
+import { Button, ListRow, QueryState, ReadAloudButton, RowGroup, Screen } from '@/components';
+import { updateCachedVoiceResults, useVoiceResults } from '@/hooks/useVoiceResults';
+import { deleteVoiceResult } from '@/services/voiceService';
+import { DeleteResultButton } from '../../assessments/results/DeleteResultButton';
 import { HelplineButton } from '../HelplineButton';
 import { HelpOptions } from '../HelpOptions';
 import { BandCard, getBandExplanation } from './BandCard';
 import { Cautions } from './Cautions';
-import { DeleteResultButton } from './DeleteResultButton';
 import { MeasurementsCard } from './MeasurementsCard';
 import { MethodRow } from './MethodRow';
 import { TimelineCard } from './TimelineCard';
@@ -17,6 +19,27 @@ function formatSpokenResult(t, result) {
     getBandExplanation(t, result),
     t('voice.notice'),
   ].join(' ');
+}
+
+async function deleteResult(resultId) {
+  await deleteVoiceResult(resultId);
+  updateCachedVoiceResults((results) => results.filter(({ id }) => id !== resultId));
+}
+
+function ResultActions({ estimate }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isLow = estimate === 'low';
+  return (
+    <>
+      <HelplineButton variant={isLow ? 'text' : 'primary'} />
+      <Button
+        variant={isLow ? 'primary' : 'text'}
+        label={t('voice.result.finish')}
+        onPress={navigation.goBack}
+      />
+    </>
+  );
 }
 
 export function VoiceResultScreen({ navigation, route }) {
@@ -31,11 +54,7 @@ export function VoiceResultScreen({ navigation, route }) {
     <Screen
       title={t('voice.result.title')}
       headerAction={loadedResult && <ReadAloudButton text={formatSpokenResult(t, loadedResult)} />}
-      footer={
-        loadedResult && (
-          <HelplineButton variant={loadedResult.estimate === 'low' ? 'secondary' : 'primary'} />
-        )
-      }
+      footer={loadedResult && <ResultActions estimate={loadedResult.estimate} />}
     >
       <QueryState query={resultQuery}>
         {(result) => (
@@ -55,7 +74,7 @@ export function VoiceResultScreen({ navigation, route }) {
                 }
               />
             </RowGroup>
-            <DeleteResultButton resultId={resultId} />
+            <DeleteResultButton onDelete={() => deleteResult(resultId)} />
           </>
         )}
       </QueryState>

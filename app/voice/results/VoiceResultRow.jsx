@@ -6,7 +6,7 @@ import { formatDate } from '@/locales/format';
 import { BAND_TONES, BandBadge } from '../BandBadge';
 import { formatMeasurement } from './formatMeasurement';
 
-export function ResultRow({ result }) {
+export function VoiceResultRow({ result }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, estimate, measurements, createdAt } = result;

@@ -8,7 +8,7 @@ import { useRecipientName } from '../useRecipientName';
 import { formatEstimate } from './estimateText';
 
 /** Opens a quick, detailed or voice result. */
-export function ResultRow({ result, showsName = true }) {
+export function PastResultRow({ result, showsName = true }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const recipientName = useRecipientName(result.cardId);
