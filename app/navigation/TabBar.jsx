@@ -19,10 +19,12 @@ export function TabBar({ tabs, state, navigation, insets }) {
 
   return (
     <View
-      className="absolute bottom-0 left-4 right-4"
+      className="absolute bottom-0 left-0 right-0 px-4"
       style={{ paddingBottom: Math.max(insets.bottom, 16) }}
       onLayout={({ nativeEvent }) => reportHeight(nativeEvent.layout.height)}
     >
+      {/* Covers the content that would show between the bar and the screen's bottom edge. */}
+      <View className="absolute bottom-0 left-0 right-0 top-9 bg-purple-100" />
       <View
         role="tablist"
         className="h-[70px] flex-row rounded-3xl bg-white px-1"

@@ -13,7 +13,7 @@ export function Checkbox({ label, description, value, onChange, ...fieldProps })
         accessibilityHint={description}
         aria-checked={Boolean(value)}
         onPress={() => onChange(!value)}
-        className="flex-row items-center gap-2.5"
+        className="flex-row items-center gap-2.5 py-1.5"
       >
         <Icon
           name={value ? 'checkbox' : 'square-outline'}

@@ -50,5 +50,5 @@ export function getInputBoxClassName({ errorCode, isFocused }) {
   const baseClassName = 'min-h-14 flex-row items-center gap-2 rounded-xl';
   if (errorCode) return `${baseClassName} border-2 border-rose-700 bg-rose-50 px-[13px]`;
   if (isFocused) return `${baseClassName} border-2 border-purple-600 bg-white px-[13px]`;
-  return `${baseClassName} border border-gray-500 bg-gray-100 px-3.5`;
+  return `${baseClassName} border border-gray-500 bg-gray-50 px-3.5`;
 }

@@ -27,6 +27,7 @@ export function ListScreen({
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh(query.refetch);
   useRefetchOnFocus(query);
+  const hasHeaderContent = Boolean(header) || (query.isError && query.data !== undefined);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
@@ -41,7 +42,7 @@ export function ListScreen({
           keyExtractor={getItemKey}
           ItemSeparatorComponent={ItemSeparator}
           ListHeaderComponent={
-            <View className={header || query.isError ? 'gap-3 pb-3 pt-2' : 'pt-2'}>
+            <View className={hasHeaderContent ? 'gap-3 pb-3 pt-2' : 'pt-2'}>
               {header}
               <StaleDataNotice query={query} />
             </View>
