@@ -15,6 +15,7 @@ export function buildServiceOption(serviceType) {
 
 /** `days` are in week order. */
 export function formatWeekdays(days) {
+  if (days.length === 1) return i18n.t(`weekdays.long.${days[0]}`);
   const rangeName = WEEKDAY_RANGE_NAMES[days.join()];
   if (rangeName) return i18n.t(`weekdays.${rangeName}`);
   return days.map((day) => i18n.t(`weekdays.short.${day}`)).join(i18n.t('weekdays.separator'));

@@ -21,10 +21,8 @@ export function JobPostCard({ post, badges = [], showsCenter = false, onPress })
         </View>
         <Icon name="chevron-forward" size={20} color="gray" />
       </View>
-      <FactLine
-        icon="time-outline"
-        text={`${formatWeekdays(post.weekdays)} · ${formatShift(post)}`}
-      />
+      <FactLine icon="calendar-outline" text={formatWeekdays(post.weekdays)} />
+      <FactLine icon="time-outline" text={formatShift(post)} />
       <FactLine icon="location-outline" text={post.areaName} />
       {showsCenter && <FactLine icon="business-outline" text={post.center.name} />}
     </Card>

@@ -26,9 +26,10 @@ export function formatShiftTime(time) {
 }
 
 export function formatShift(post) {
-  return i18n.t(isOvernightShift(post) ? 'jobs.overnightShift' : 'jobs.shift', {
+  const endText = formatShiftTime(post.endTime);
+  return i18n.t('jobs.shift', {
     start: formatShiftTime(post.startTime),
-    end: formatShiftTime(post.endTime),
+    end: isOvernightShift(post) ? i18n.t('jobs.nextDayTime', { time: endText }) : endText,
   });
 }
 

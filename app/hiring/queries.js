@@ -1,32 +1,11 @@
-import { formatShortDistrictName } from '@naranhi/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useAccount } from '@/hooks/useAccount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { listDistricts } from '@/services/addressService';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { getJobPost, listPartnerJobPosts } from '@/services/jobPostService';
 import { getOffer, listOffers } from '@/services/offerService';
 import { PERSISTED_QUERY_OPTIONS } from '@/services/queryClient';
 import { getOwnResume } from '@/services/resumeService';
-
-const DISTRICTS_STALE_TIME_MS = 86_400_000;
-
-/** Returns the districts `query`, `findDistrict(regionCode)` and `getAreaName(regionCode)`. */
-export function useAreas() {
-  const query = useQuery({
-    queryKey: ['areas'],
-    queryFn: async () => (await listDistricts()).items,
-    staleTime: DISTRICTS_STALE_TIME_MS,
-    ...PERSISTED_QUERY_OPTIONS,
-  });
-  const findDistrict = (area) => query.data?.find(({ regionCode }) => regionCode === area);
-
-  function getAreaName(area) {
-    const district = findDistrict(area);
-    return district ? formatShortDistrictName(district) : '…';
-  }
-
-  return { query, findDistrict, getAreaName };
-}
 
 export function useJobPost(jobPostId) {
   return useQuery({
@@ -59,6 +38,13 @@ export function useOffers(filters = {}) {
     queryKey: ['offers', role, filters],
     fetchPage: (cursor) => listOffers({ ...filters, cursor }),
   });
+}
+
+/** Returns the center's latest offers to `workerId`, or an empty array while they load. */
+export function useWorkerOffers(workerId) {
+  const query = useOffers({ workerId });
+  useRefetchOnFocus(query);
+  return query.data ?? [];
 }
 
 export function useOffer(offerId) {

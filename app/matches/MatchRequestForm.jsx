@@ -1,23 +1,21 @@
-import { isMatchOpen, validateMatchRequest } from '@naranhi/domain';
+import { validateMatchRequest } from '@naranhi/domain';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ChoiceList, FormField, Heading, Notice, SelectField } from '@/components';
 import { useSession } from '@/contexts/SessionContext';
-import { useMatches } from '@/hooks/useMatches';
 import { useToday } from '@/hooks/useToday';
 import { formatCardSummary } from '@/locales/format';
 import { requestMatch } from '@/services/matchService';
 import { buildServiceOption, FormScreen, useServerForm, WeekdayField } from '../consoles';
 import { DisclosureConsent } from './DisclosureConsent';
+import { useOpenMatch } from './useOpenMatch';
 
 function OpenMatchNotice({ cardId, centerId, newMatchId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openMatch = useMatches().data?.find(
-    (match) => match.cardId === cardId && match.centerId === centerId && isMatchOpen(match),
-  );
+  const openMatch = useOpenMatch({ cardId, centerId });
   if (!openMatch || openMatch.id === newMatchId) return null;
   return (
     <Notice tone="blue" title={t('errors.match_already_open')}>

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, EmptyState, FilterChips, ListScreen } from '@/components';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { listPartnerMatches } from '@/services/matchService';
 import { PartnerGate } from '../partners/PartnerGate';
 import { PushPrompt } from '../push/PushPrompt';
@@ -23,10 +24,12 @@ function RequestList() {
   const navigation = useNavigation();
   const [group, setGroup] = useState('new');
   const query = usePagedQuery(buildQueryOptions(group));
-  const { data: newCount } = usePagedQuery({
+  const newCountQuery = usePagedQuery({
     ...buildQueryOptions('new'),
     select: ({ pages }) => pages[0].newCount,
   });
+  useRefetchOnFocus(newCountQuery);
+  const newCount = newCountQuery.data;
   const openRequest = ({ id }) => navigation.navigate('RequestDetail', { matchId: id });
   const { confirmResponse, sheetProps } = useMatchResponse({ onAccepted: openRequest });
 

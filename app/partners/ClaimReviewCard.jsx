@@ -1,8 +1,9 @@
 import { formatPhone } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ButtonRow, Card, Divider, Icon, ListRow, Notice } from '@/components';
+import { Button, ButtonRow, Card, Divider, Icon, ListRow } from '@/components';
 import { usePhoneCall } from '@/hooks/usePhoneCall';
+import { useInsurerWebsite } from '../consoles';
 import { ClaimReason, ClaimSummary } from './ClaimSummary';
 
 function CallRow({ title, phone }) {
@@ -17,27 +18,34 @@ function CallRow({ title, phone }) {
   );
 }
 
+/** Leads to a source that the claimant did not supply: the listed number or the insurer's website. */
+function VerificationRow({ claim: { listedPhone, isRegistration } }) {
+  const { t } = useTranslation();
+  const openInsurerWebsite = useInsurerWebsite();
+  if (listedPhone) return <CallRow title={t('partners.callListedPhone')} phone={listedPhone} />;
+  return (
+    <ListRow
+      title={t('partners.checkInsurerWebsite')}
+      description={isRegistration ? t('partners.registrationNotice') : t('partners.noPhoneNotice')}
+      trailing={<Icon name="open-outline" color="purple" />}
+      onPress={openInsurerWebsite}
+    />
+  );
+}
+
 /** Calls `onReview` with `approve`, `reject` or `revoke`. */
 export function ClaimReviewCard({ claim, onReview }) {
   const { t } = useTranslation();
-  const { status, listedPhone, isRegistration } = claim;
+  const { status } = claim;
   const isPending = status === 'pending';
 
   return (
     <Card spacing="compact">
       <ClaimSummary claim={claim} />
       <ClaimReason claim={claim} />
-      {isPending && !listedPhone && (
-        <Notice
-          tone="blue"
-          message={isRegistration ? t('partners.registrationNotice') : t('partners.noPhoneNotice')}
-        />
-      )}
       <View>
         <Divider />
-        {isPending && listedPhone && (
-          <CallRow title={t('partners.callListedPhone')} phone={listedPhone} />
-        )}
+        {isPending && <VerificationRow claim={claim} />}
         <CallRow title={t('partners.callContact')} phone={claim.contactPhone} />
       </View>
       {isPending && (

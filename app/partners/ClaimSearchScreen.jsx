@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ChipRow, EmptyState, Heading, ListRow, ListScreen } from '@/components';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { searchCenters } from '@/services/centerService';
-import { NameSearchField, useNameSearch } from '../consoles';
-import { AreaChip } from '../hiring/filterChips';
+import { AreaChip, NameSearchField, useNameSearch } from '../consoles';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
@@ -53,7 +52,7 @@ export function ClaimSearchScreen({ navigation }) {
           variant="secondary"
           icon="add"
           label={t('claims.registerCenter')}
-          onPress={() => navigation.navigate('CenterRegistration')}
+          onPress={() => navigation.navigate('CenterRegistration', { name })}
         />
       }
     />

@@ -1,7 +1,8 @@
 import { formatPhone, getSeoulDate } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { DetailRow, Divider, Notice, Text } from '@/components';
-import { formatDate } from '@/locales/format';
+import { formatDate, formatServiceTypes } from '@/locales/format';
 import { TitleRow } from '../consoles';
 
 const TONES_BY_STATUS = { pending: 'amber', approved: 'green', rejected: 'rose', revoked: 'gray' };
@@ -13,9 +14,12 @@ export function ClaimSummary({ claim }) {
   return (
     <>
       <TitleRow title={center.name} badge={badge} />
-      <Text variant="secondary" color="gray">
-        {center.address}
-      </Text>
+      <View>
+        <Text variant="secondary">{formatServiceTypes(center.types)}</Text>
+        <Text variant="secondary" color="gray">
+          {center.address}
+        </Text>
+      </View>
       <Divider />
       {institutionCode && <DetailRow label={t('claims.institutionCode')} value={institutionCode} />}
       <DetailRow label={t('claims.contact')} value={claim.contactName} />

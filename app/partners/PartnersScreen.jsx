@@ -11,7 +11,7 @@ import { ReviewSheet } from './ReviewSheet';
 export function PartnersScreen({ navigation, route }) {
   const status = route.params?.status ?? 'pending';
   const { t } = useTranslation();
-  const { name, fieldProps } = useNameSearch();
+  const { name, clearName, fieldProps } = useNameSearch();
   const { confirmAction, sheetProps } = useConfirmation();
   const [review, setReview] = useState({});
   const query = usePagedQuery({
@@ -47,14 +47,14 @@ export function PartnersScreen({ navigation, route }) {
       action={{
         variant: 'secondary',
         label: t('partners.clearSearch'),
-        onPress: () => fieldProps.onChange(''),
+        onPress: clearName,
       }}
     />
   ) : (
     <EmptyState
       illustration={status === 'pending' ? 'success' : 'empty'}
-      title={t(`partners.emptyTitles.${status}`)}
-      description={t('partners.emptyDescription')}
+      title={t(`partners.empty.${status}.title`)}
+      description={t(`partners.empty.${status}.description`)}
       action={{
         variant: 'secondary',
         icon: 'refresh',

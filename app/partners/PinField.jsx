@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, ErrorNotice, Field, Notice } from '@/components';
+import { Button, Field, Notice } from '@/components';
 import { useAdapters } from '@/contexts/AdaptersContext';
+import { LocationErrorNotice } from '../consoles';
 
 const STREET_EXTENT_METERS = 250;
 const NEIGHBORHOOD_EXTENT_METERS = 1500;
@@ -39,7 +40,7 @@ export function PinField({ profile, value, onChange, ...fieldProps }) {
         isLoading={locationRequest.isPending}
         onPress={locationRequest.mutate}
       />
-      <ErrorNotice error={locationRequest.error} />
+      <LocationErrorNotice error={locationRequest.error} />
       {value && (
         <Notice role="status" tone="green" icon="checkmark-circle" title={t('centerPin.moved')} />
       )}

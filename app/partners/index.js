@@ -1,8 +1,9 @@
 import { getTabRoute } from '../navigation/tabRoute';
+import { CenterClaimScreen } from './CenterClaimScreen';
 import { CenterPinScreen } from './CenterPinScreen';
 import { CenterProfileEditorScreen } from './CenterProfileEditorScreen';
 import { CenterProfileScreen } from './CenterProfileScreen';
-import { CenterClaimScreen, CenterRegistrationScreen } from './ClaimFormScreens';
+import { CenterRegistrationScreen } from './CenterRegistrationScreen';
 import { ClaimSearchScreen } from './ClaimSearchScreen';
 import { PartnersScreen } from './PartnersScreen';
 

@@ -2,11 +2,11 @@ import { collectFieldErrors, getSelectionError } from '../fieldErrors.js';
 import { getTextError } from '../text.js';
 
 const DAY_MS = 86_400_000;
+const MATCH_LIFETIME_DAYS = 7;
 
 export const MATCH_STATUSES = ['requested', 'accepted', 'declined', 'cancelled', 'expired'];
 /** The lists of the center's console. */
 export const MATCH_GROUPS = ['new', 'accepted', 'past'];
-export const MATCH_LIFETIME_DAYS = 7;
 export const MAX_MATCH_NOTE_LENGTH = 300;
 export const MAX_OPEN_MATCHES_PER_CARD = 10;
 

@@ -88,7 +88,7 @@ test('a center registers, and its console opens once the operator approves', asy
 
   await openApp(operatorPage, await createUser('operator'));
   await tapTab(operatorPage, 'Partners');
-  await getInput(operatorPage, 'Center name').fill(centerName);
+  await getInput(operatorPage, 'Search by name').fill(centerName);
   await expect(getButton(operatorPage, 'Approve')).toHaveCount(1);
   await tapButton(operatorPage, 'Approve');
   await tapButton(operatorPage, 'Approve partner');

@@ -24,7 +24,7 @@ test('claiming a center', async ({ page }) => {
   await tapButton(page, 'Area');
   await tapRadio(page, '전북특별자치도');
   await tapRadio(page, '전주시 완산구');
-  await getInput(page, 'Center name').fill('햇살');
+  await getInput(page, 'Search by name').fill('햇살');
   await getButton(page, /^햇살/).first().waitFor();
   await captureScreen(page, 'claims/search');
 

@@ -4,7 +4,7 @@ import { LocationError } from '@/adapters/locationError';
 import { CenterDetailScreen } from '@/app/centers/detail/CenterDetailScreen';
 import { CenterMapScreen } from '@/app/centers/search/CenterMapScreen';
 import { CenterSearchScreen } from '@/app/centers/search/CenterSearchScreen';
-import { AddressField } from '@/components';
+import { AddressField, Screen } from '@/components';
 import { buildCenter } from '@/server/dev/fixtures/centers';
 import { createMockAdapters } from '../support/adapters';
 import { buildCard } from '../support/fixtures';
@@ -13,6 +13,7 @@ import { renderScreen } from '../support/renderScreen';
 
 const CENTER = buildCenter({ id: 'center-1', area: '효자동1가', distanceMeters: 1640 });
 const POINT = { lat: 35.81, lng: 127.12, area: '효자동1가', distanceMeters: 1640, centerCount: 1 };
+const OPEN_MATCH = { id: 'match-1', centerId: 'center-1', cardId: 'card-1', status: 'requested' };
 const SEARCH_HANDLERS = {
   'GET /cards': buildList([buildCard(), buildCard({ id: 'card-2', name: '박영호', lat: 37 })]),
   'GET /centers': buildList([CENTER]),
@@ -36,8 +37,9 @@ async function renderSearch(handlers, adapters) {
   };
 }
 
-function renderDetail(overrides, matches = []) {
+function renderDetail(overrides, matches = [], screens) {
   return renderScreen(CenterDetailScreen, {
+    screens,
     params: { centerId: 'center-1', cardId: 'card-1' },
     handlers: {
       'GET /centers/center-1': { ...CENTER, ...overrides },
@@ -132,6 +134,23 @@ describe('search', () => {
     expect(getLastSearch().radiusKm).toBe(5);
   });
 
+  test("offers the insurer's website when no center is listed", async () => {
+    const { user, adapters } = await renderSearch({ 'GET /centers': buildList([]) });
+
+    await user.press(await findButton("Open the insurer's website"));
+
+    expect(adapters.linking.openUrl).toHaveBeenCalledWith('https://www.longtermcare.or.kr');
+  });
+
+  test('offers Retry on the full map when its pins fail to load', async () => {
+    await renderScreen(CenterMapScreen, {
+      params: { search: { lat: 35.8, lng: 127.1 } },
+      handlers: { 'GET /center-points': respondWithError(500, 'internal_error') },
+    });
+
+    expect(await findButton('Retry')).toBeOnTheScreen();
+  });
+
   test('shows the list without mounting the map in a build with no Maps key', async () => {
     const map = { isAvailable: false, MapView: jest.fn() };
 
@@ -177,12 +196,23 @@ describe('detail', () => {
   });
 
   test('opens the existing request instead of a second one', async () => {
-    const match = { id: 'match-1', centerId: 'center-1', cardId: 'card-1', status: 'requested' };
-    const { user, navigate } = await renderDetail({ isPartner: true }, [match]);
+    const { user, navigate } = await renderDetail({ isPartner: true }, [OPEN_MATCH]);
 
     await user.press(await findButton('View request'));
 
     expect(navigate).toHaveBeenCalledWith('MatchDetail', { matchId: 'match-1' });
+  });
+
+  test('offers a new request after returning from one that has been declined', async () => {
+    const { api, user } = await renderDetail({ isPartner: true }, [OPEN_MATCH], {
+      MatchDetail: () => <Screen title="Match request" />,
+    });
+    await user.press(await findButton('View request'));
+    api.handlers['GET /matches'] = buildList([{ ...OPEN_MATCH, status: 'declined' }]);
+
+    await user.press(await findButton('Back'));
+
+    expect(await findButton('Request match')).toBeOnTheScreen();
   });
 
   test("opens the insurer's directory when the phone number is unknown", async () => {

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { JobPostEditorScreen } from '@/app/hiring/center/JobPostEditorScreen';
+import { NewOfferScreen } from '@/app/hiring/center/NewOfferScreen';
+import { SentOfferScreen } from '@/app/hiring/center/SentOfferScreen';
+import { WorkerDetailScreen } from '@/app/hiring/center/WorkerDetailScreen';
 import { JobDetailScreen } from '@/app/hiring/worker/JobDetailScreen';
 import { ReceivedOfferScreen } from '@/app/hiring/worker/ReceivedOfferScreen';
 import { ResumeEditorScreen } from '@/app/hiring/worker/ResumeEditorScreen';
 import { buildJobPostFields, buildResumeFields } from '@/server/dev/fixtures/hiring';
 import { buildAccount } from '../support/fixtures';
-import { respondWithError } from '../support/mockApi';
+import { buildList, respondWithError } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 const workerAccount = buildAccount({ role: 'worker' });
@@ -56,6 +59,62 @@ test('keeps the saved weekly hours until the schedule changes', async () => {
   expect(screen.getByLabelText('Hours per week')).toHaveDisplayValue('18');
 });
 
+test('says that an end time before the start is on the next day', async () => {
+  const { user } = await renderJobPostEditor();
+
+  await user.paste(await screen.findByLabelText('End time'), '6');
+
+  expect(screen.getByText('6:00 AM next day')).toBeOnTheScreen();
+});
+
+test("shows an offer's new status after returning to the worker's résumé", async () => {
+  const offer = { id: 'offer-1', status: 'sent', jobPost: post };
+  const { api, user } = await renderScreen(WorkerDetailScreen, {
+    account: buildAccount({ role: 'center' }),
+    params: { resumeId: 'resume-1' },
+    screens: { SentOffer: SentOfferScreen },
+    handlers: {
+      'GET /resumes/resume-1': buildResumeFields({ workerId: 'worker-1', areaNames: [] }),
+      'GET /offers': buildList([offer]),
+    },
+  });
+  await user.press(await findButton(/Awaiting reply/));
+  api.handlers['GET /offers'] = buildList([{ ...offer, status: 'accepted' }]);
+
+  await user.press(await findButton('Back'));
+
+  expect(await findButton(/Accepted/)).toBeOnTheScreen();
+});
+
+test('opens the existing offer of a post instead of sending a second one', async () => {
+  const { navigate, user } = await renderScreen(NewOfferScreen, {
+    account: buildAccount({ role: 'center' }),
+    params: { workerId: 'worker-1', name: '이정숙' },
+    handlers: {
+      'GET /partner/job-posts': buildList([post]),
+      'GET /offers': buildList([{ id: 'offer-1', jobPostId: post.id, status: 'sent' }]),
+    },
+  });
+
+  await user.press(await findButton(/Awaiting reply/));
+
+  expect(navigate).toHaveBeenCalledWith('SentOffer', { offerId: 'offer-1' });
+});
+
+test('leads from a declined offer to the worker search', async () => {
+  const { navigate, user } = await renderScreen(SentOfferScreen, {
+    account: buildAccount({ role: 'center' }),
+    params: { offerId: 'offer-1' },
+    handlers: {
+      'GET /offers/offer-1': { status: 'declined', workerId: 'worker-1', jobPost: post },
+    },
+  });
+
+  await user.press(await findButton('Find care workers'));
+
+  expect(navigate).toHaveBeenCalledWith('Tabs', { screen: 'WorkersTab' });
+});
+
 test("calls the center's number from a job", async () => {
   const { adapters, user } = await renderScreen(JobDetailScreen, {
     account: workerAccount,
@@ -84,6 +143,18 @@ test('shows the withdrawal when an accept loses to it', async () => {
 
   expect(await screen.findByText('This offer was withdrawn')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Accept/ })).toBeNull();
+});
+
+test('leads from a withdrawn offer to the job list', async () => {
+  const { navigate, user } = await renderScreen(ReceivedOfferScreen, {
+    account: workerAccount,
+    params: { offerId: 'offer-1' },
+    handlers: { 'GET /offers/offer-1': { status: 'withdrawn', jobPost: post } },
+  });
+
+  await user.press(await findButton('Browse jobs'));
+
+  expect(navigate).toHaveBeenCalledWith('Tabs', { screen: 'JobsTab' });
 });
 
 test('keeps the other fields when one step of the résumé is edited', async () => {

@@ -1,33 +1,20 @@
-import { isMatchOpen } from '@naranhi/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components';
-import { useAdapters } from '@/contexts/AdaptersContext';
-import { useToast } from '@/contexts/ToastContext';
-import { useMatches } from '@/hooks/useMatches';
-import { usePhoneCall } from '@/hooks/usePhoneCall';
-
-const INSURER_DIRECTORY_URL = 'https://www.longtermcare.or.kr';
+import { CallButton, useInsurerWebsite } from '../../consoles';
+import { useOpenMatch } from '../../matches/useOpenMatch';
 
 function ContactButton({ phone, variant }) {
   const { t } = useTranslation();
-  const { linking } = useAdapters();
-  const { showError } = useToast();
-  const callPhone = usePhoneCall();
-
+  const openInsurerWebsite = useInsurerWebsite();
   return phone ? (
-    <Button
-      variant={variant}
-      icon="call"
-      label={t('centers.detail.call')}
-      onPress={() => callPhone(phone)}
-    />
+    <CallButton variant={variant} phone={phone} label={t('centers.detail.call')} />
   ) : (
     <Button
       variant={variant}
       icon="open-outline"
       label={t('centers.detail.findPhone')}
-      onPress={() => linking.openUrl(INSURER_DIRECTORY_URL).catch(showError)}
+      onPress={openInsurerWebsite}
     />
   );
 }
@@ -35,14 +22,11 @@ function ContactButton({ phone, variant }) {
 function MatchButton({ centerId, cardId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: matches = [] } = useMatches();
-  const openMatch = matches.find(
-    (match) => match.centerId === centerId && match.cardId === cardId && isMatchOpen(match),
-  );
+  const openMatch = useOpenMatch({ cardId, centerId });
 
   return openMatch ? (
     <Button
-      label={t('centers.detail.viewRequest')}
+      label={t('matches.viewRequest')}
       onPress={() => navigation.navigate('MatchDetail', { matchId: openMatch.id }, { pop: true })}
     />
   ) : (

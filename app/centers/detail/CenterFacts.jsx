@@ -26,7 +26,7 @@ export function CenterFacts({ center: { hours, phone, capacity, openSlots, desig
         icon="people"
         tone="green"
         title={
-          capacity ? t('centers.detail.capacity', { capacity }) : t('centers.filters.openSlotsOnly')
+          capacity ? t('centers.detail.capacity', { capacity }) : t('centers.detail.availability')
         }
         description={formatOpenSlots()}
       />

@@ -1,44 +1,19 @@
-import { MAX_CENTER_QUERY_LENGTH } from '@naranhi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton, ListScreen, Text, TextField } from '@/components';
+import { IconButton, ListScreen, Text } from '@/components';
 import { shadows } from '@/constants/theme';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useCards } from '@/hooks/useCards';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { NameSearchField, useNameSearch } from '../../consoles';
 import { CenterListItem } from './CenterListItem';
-import { NoOriginState, NoResultsState } from './emptyStates';
+import { NoCentersState, NoOriginState, NoResultsState } from './emptyStates';
 import { NO_FILTERS } from './filters';
 import { LocationNotice } from './LocationNotice';
 import { SearchFilters } from './SearchFilters';
 import { SearchMap } from './SearchMap';
 import { useCenterPoints, useCenterSearch } from './useCenterSearch';
 import { useSearchOrigin } from './useSearchOrigin';
-
-function NameField({ value, onChange }) {
-  const { t } = useTranslation();
-  const clearButton = (
-    <IconButton
-      icon="close-circle"
-      color="gray"
-      background="none"
-      label={t('centers.clearName')}
-      onPress={() => onChange('')}
-    />
-  );
-  return (
-    <TextField
-      icon="search"
-      returnKeyType="search"
-      accessibilityLabel={t('centers.nameLabel')}
-      placeholder={t('centers.nameLabel')}
-      trailing={value ? clearButton : null}
-      value={value}
-      onChange={onChange}
-    />
-  );
-}
 
 function MapButtons({ onExpand, onLocate }) {
   const { t } = useTranslation();
@@ -74,7 +49,7 @@ export function CenterSearchScreen({ navigation }) {
   const cardsQuery = useCards();
   const origin = useSearchOrigin();
   const [filters, setFilters] = useState(NO_FILTERS);
-  const name = useDebouncedValue(filters.name.trim().slice(0, MAX_CENTER_QUERY_LENGTH));
+  const { name, clearName, fieldProps } = useNameSearch();
   const search = { ...filters, name, ...(origin.point ?? { radiusKm: null }) };
   const centersQuery = useCenterSearch(search);
   const pointsQuery = useCenterPoints(search);
@@ -88,11 +63,26 @@ export function CenterSearchScreen({ navigation }) {
     return centersQuery.refetch(options);
   }
 
+  function clearSearch() {
+    setFilters(NO_FILTERS);
+    clearName();
+  }
+
+  const isFiltered = name || Object.values(filters).some(Boolean);
+  const noResultsState = isFiltered ? (
+    <NoResultsState
+      radiusKm={search.radiusKm}
+      onChangeRadius={(radiusKm) => changeFilters({ radiusKm })}
+      onClear={clearSearch}
+    />
+  ) : (
+    <NoCentersState />
+  );
   // Until there is something to search by, the screen shows the state of the cards.
   const listProps = centersQuery.isEnabled
     ? {
         query: { ...centersQuery, refetch: refetchResults },
-        emptyState: <NoResultsState radiusKm={search.radiusKm} onChangeFilters={changeFilters} />,
+        emptyState: noResultsState,
       }
     : {
         query: { ...cardsQuery, data: cardsQuery.data && [] },
@@ -103,7 +93,7 @@ export function CenterSearchScreen({ navigation }) {
 
   const header = (
     <>
-      <NameField value={filters.name} onChange={(text) => changeFilters({ name: text })} />
+      <NameSearchField {...fieldProps} />
       {centersQuery.isEnabled && (
         <SearchFilters origin={origin} filters={filters} onChange={changeFilters} />
       )}

@@ -1,9 +1,8 @@
 import { SERVICE_TYPES } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components';
-import { SERVICE_APPEARANCES } from '@/constants/serviceAppearances';
+import { buildServiceOption, ChoiceChip } from '../../consoles';
 import { describeService } from '../format';
-import { ChoiceChip } from './ChoiceChip';
 import { RADIUS_OPTIONS_KM } from './filters';
 import { OriginChip } from './OriginChip';
 
@@ -17,8 +16,9 @@ export function SearchFilters({ origin, filters, onChange }) {
     return (
       <ChoiceChip
         title={t(`centers.filters.${filterName}.question`)}
-        placeholder={t(`centers.filters.${filterName}.label`)}
-        options={[{ value: null, label: t(`centers.filters.${filterName}.any`) }, ...options]}
+        label={t(`centers.filters.${filterName}.label`)}
+        nullLabel={t(`centers.filters.${filterName}.any`)}
+        options={options}
         value={filters[filterName]}
         onChange={(value) => onChange({ [filterName]: value })}
       />
@@ -41,10 +41,8 @@ export function SearchFilters({ origin, filters, onChange }) {
     label: t('centers.filters.radiusKm.option', { radiusKm }),
   }));
   const typeOptions = SERVICE_TYPES.map((type) => ({
-    value: type,
-    label: t(`serviceTypes.${type}`),
+    ...buildServiceOption(type),
     description: describeService(type),
-    ...SERVICE_APPEARANCES[type],
   }));
   const ratingOptions = MIN_RATING_OPTIONS.map((rating) => ({
     value: rating,

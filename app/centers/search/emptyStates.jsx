@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '@/components';
-import { NO_FILTERS, RADIUS_OPTIONS_KM } from './filters';
+import { useInsurerWebsite } from '../../consoles';
+import { RADIUS_OPTIONS_KM } from './filters';
 
 export function NoOriginState({ origin }) {
   const { t } = useTranslation();
@@ -28,14 +29,31 @@ export function NoOriginState({ origin }) {
   );
 }
 
-export function NoResultsState({ radiusKm, onChangeFilters }) {
+/** An unfiltered search is empty until the operator imports the list of centers. */
+export function NoCentersState() {
+  const { t } = useTranslation();
+  const openInsurerWebsite = useInsurerWebsite();
+  return (
+    <EmptyState
+      title={t('centers.noCenters.title')}
+      description={t('centers.noCenters.description')}
+      action={{
+        icon: 'open-outline',
+        label: t('centers.noCenters.action'),
+        onPress: openInsurerWebsite,
+      }}
+    />
+  );
+}
+
+export function NoResultsState({ radiusKm, onChangeRadius, onClear }) {
   const { t } = useTranslation();
   const widerRadiusKm = RADIUS_OPTIONS_KM.find((option) => option > radiusKm) ?? null;
   const widenAction = radiusKm && {
     label: widerRadiusKm
       ? t('centers.empty.widen', { radiusKm: widerRadiusKm })
       : t('centers.empty.removeRadius'),
-    onPress: () => onChangeFilters({ radiusKm: widerRadiusKm }),
+    onPress: () => onChangeRadius(widerRadiusKm),
   };
 
   return (
@@ -45,11 +63,7 @@ export function NoResultsState({ radiusKm, onChangeFilters }) {
       description={t('centers.empty.description')}
       action={widenAction}
     >
-      <Button
-        variant="secondary"
-        label={t('centers.empty.showAll')}
-        onPress={() => onChangeFilters(NO_FILTERS)}
-      />
+      <Button variant="secondary" label={t('centers.empty.showAll')} onPress={onClear} />
     </EmptyState>
   );
 }

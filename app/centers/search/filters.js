@@ -7,5 +7,4 @@ export const NO_FILTERS = {
   type: null,
   openSlotsOnly: false,
   minRating: null,
-  name: '',
 };

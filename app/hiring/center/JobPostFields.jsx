@@ -1,5 +1,6 @@
 import {
   calculateScheduledHours,
+  isOvernightShift,
   JOB_SERVICE_TYPES,
   parsePay,
   parseShiftTime,
@@ -16,14 +17,15 @@ import { formatPay, formatShiftTime } from '../labels';
 const EXAMPLE_PAY_BY_UNIT = { hourly: '13,000', monthly: '2,300,000' };
 
 /** The hint shows how the typed time was read, so that 2 is not mistaken for 14. */
-function TimeField({ example, ...props }) {
+function TimeField({ example, isNextDay = false, ...props }) {
   const { t } = useTranslation();
   const time = parseShiftTime(props.value);
+  const timeText = time && formatShiftTime(time);
   return (
     <TextField
       inputMode="numeric"
       placeholder={t('common.example', { value: example })}
-      hint={time && formatShiftTime(time)}
+      hint={isNextDay ? t('jobs.nextDayTime', { time: timeText }) : timeText}
       {...props}
     />
   );
@@ -85,7 +87,11 @@ export function PayFields({ control, clearErrors }) {
 
 export function ScheduleFields({ control, setValue }) {
   const { t } = useTranslation();
-  const scheduledHours = calculateScheduledHours(useWatch({ control }));
+  const schedule = useWatch({ control });
+  const startTime = parseShiftTime(schedule.startTime);
+  const endTime = parseShiftTime(schedule.endTime);
+  const isOvernight = Boolean(startTime && endTime) && isOvernightShift({ startTime, endTime });
+  const scheduledHours = calculateScheduledHours(schedule);
   const previousHoursRef = useRef(scheduledHours);
 
   // A changed schedule refills the weekly hours. The saved value stays until then.
@@ -111,6 +117,7 @@ export function ScheduleFields({ control, setValue }) {
           name="endTime"
           as={TimeField}
           example="1330"
+          isNextDay={isOvernight}
           label={t('jobPosts.endTime')}
         />
       </ButtonRow>

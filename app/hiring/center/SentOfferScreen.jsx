@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components';
 import { changeOfferStatus } from '@/services/offerService';
 import { CallButton, RecordScreen, useConfirmation } from '../../consoles';
+import { getTabRoute } from '../../navigation/tabRoute';
 import { JobPostCard } from '../JobPostCard';
 import { OFFER_APPEARANCES } from '../labels';
 import { useOffer } from '../queries';
@@ -30,16 +31,26 @@ export function SentOfferScreen({ navigation, route }) {
     confirmAction({ textKey: 'sentOffers.withdraw', isDestructive: true, sendRequest });
   }
 
-  const renderFooter = ({ status, resume }) =>
-    status === 'sent' ? (
+  function renderFooter({ status, resume }) {
+    if (status === 'sent') {
+      return (
+        <Button
+          variant="secondary"
+          label={t('sentOffers.withdraw.action')}
+          onPress={confirmWithdrawal}
+        />
+      );
+    }
+    if (resume?.phone)
+      return <CallButton phone={resume.phone} label={t('sentOffers.callWorker')} />;
+    return (
       <Button
-        variant="secondary"
-        label={t('sentOffers.withdraw.action')}
-        onPress={confirmWithdrawal}
+        icon="search"
+        label={t('jobPosts.findWorkers')}
+        onPress={() => navigation.navigate(...getTabRoute('WorkersTab'))}
       />
-    ) : (
-      resume?.phone && <CallButton phone={resume.phone} label={t('sentOffers.callWorker')} />
     );
+  }
 
   return (
     <RecordScreen

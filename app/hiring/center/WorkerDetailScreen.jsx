@@ -5,13 +5,13 @@ import { Badge, Button, Card, Heading, ListRow, Notice } from '@/components';
 import { getResume } from '@/services/resumeService';
 import { RecordScreen } from '../../consoles';
 import { buildOfferBadge, OFFER_APPEARANCES } from '../labels';
-import { useOffers } from '../queries';
+import { useWorkerOffers } from '../queries';
 import { ResumeDetails } from '../ResumeDetails';
 
 function RecentOffers({ workerId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: offers = [] } = useOffers({ workerId });
+  const offers = useWorkerOffers(workerId);
   if (offers.length === 0) return null;
 
   return (

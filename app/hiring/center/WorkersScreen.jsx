@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow, EmptyState, ListScreen } from '@/components';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { searchResumes } from '@/services/resumeService';
-import { RecordScreen } from '../../consoles';
+import { AreaChip, ChoiceChip, RecordScreen } from '../../consoles';
 import { PartnerGate } from '../../partners/PartnerGate';
 import { usePartnerProfile } from '../../partners/usePartnerProfile';
-import { AreaChip, OptionChip, ServiceChip } from '../filterChips';
+import { ServiceChip } from '../ServiceChip';
 import { WorkerCard } from './WorkerCard';
 
 const MIN_YEARS_VALUES = [1, 3, 5, 10];
@@ -37,8 +37,9 @@ function WorkerList({ navigation, filters }) {
         <ChipRow>
           <AreaChip {...bindFilter('area')} />
           <ServiceChip {...bindFilter('serviceType')} />
-          <OptionChip
+          <ChoiceChip
             label={t('resumes.years')}
+            nullLabel={t('common.all')}
             options={yearOptions}
             {...bindFilter('minYears')}
           />

@@ -14,10 +14,10 @@ import {
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { searchJobPosts } from '@/services/jobPostService';
 import { formatServiceTypes } from '@/locales/format';
-import { RecordScreen } from '../../consoles';
-import { AreaChip, ServiceChip } from '../filterChips';
+import { AreaChip, RecordScreen } from '../../consoles';
 import { JobPostCard } from '../JobPostCard';
 import { useOwnResume } from '../queries';
+import { ServiceChip } from '../ServiceChip';
 
 const SCOPES = ['matching', 'all'];
 

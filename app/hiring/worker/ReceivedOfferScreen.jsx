@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Heading, StatusCard } from '@/components';
+import { Button, Heading, StatusCard } from '@/components';
 import { changeOfferStatus } from '@/services/offerService';
 import { CallButton, RecordScreen, ResponseButtons, useConfirmation } from '../../consoles';
+import { getTabRoute } from '../../navigation/tabRoute';
 import { JobPostDetails, JobPostReadAloudButton } from '../JobPostDetails';
 import { OFFER_APPEARANCES } from '../labels';
 import { useOffer } from '../queries';
@@ -16,7 +17,7 @@ function OfferStatus({ offer: { status, jobPost } }) {
   return <StatusCard {...OFFER_APPEARANCES[status]} {...texts} />;
 }
 
-export function ReceivedOfferScreen({ route }) {
+export function ReceivedOfferScreen({ navigation, route }) {
   const { offerId } = route.params;
   const { t } = useTranslation();
   const query = useOffer(offerId);
@@ -31,14 +32,19 @@ export function ReceivedOfferScreen({ route }) {
     });
   }
 
-  const renderFooter = ({ status, jobPost }) =>
-    status === 'sent' ? (
-      <ResponseButtons onRespond={confirmResponse} />
-    ) : (
-      status === 'accepted' && (
-        <CallButton phone={jobPost.center.phone} label={t('matches.callCenter')} />
-      )
+  function renderFooter({ status, jobPost }) {
+    if (status === 'sent') return <ResponseButtons onRespond={confirmResponse} />;
+    if (status === 'accepted') {
+      return <CallButton phone={jobPost.center.phone} label={t('matches.callCenter')} />;
+    }
+    return (
+      <Button
+        icon="search"
+        label={t('offers.browseJobs')}
+        onPress={() => navigation.navigate(...getTabRoute('JobsTab'))}
+      />
     );
+  }
 
   return (
     <RecordScreen

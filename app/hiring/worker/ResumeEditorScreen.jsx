@@ -1,7 +1,6 @@
 import { validateResume } from '@naranhi/domain';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
 import { Heading, ReadAloudButton } from '@/components';
 import { saveResume } from '@/services/resumeService';
 import { FormScreen, RecordScreen, useServerForm } from '../../consoles';
@@ -22,25 +21,9 @@ function validateStep(step, values) {
   return Object.fromEntries(fieldErrors.filter(([name]) => step.fieldNames.includes(name)));
 }
 
-/** Android's back button returns to the previous step, as the header's does. */
-function useStepIndex() {
-  const [stepIndex, setStepIndex] = useState(0);
-
-  useEffect(() => {
-    if (stepIndex === 0) return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setStepIndex(stepIndex - 1);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [stepIndex]);
-
-  return [stepIndex, setStepIndex];
-}
-
 function ResumeForm({ steps, defaultValues }) {
   const { t } = useTranslation();
-  const [stepIndex, setStepIndex] = useStepIndex();
+  const [stepIndex, setStepIndex] = useState(0);
   const step = steps[stepIndex];
   const isLastStep = stepIndex === steps.length - 1;
   const form = useServerForm({

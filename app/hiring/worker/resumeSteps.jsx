@@ -2,10 +2,9 @@ import { JOB_SERVICE_TYPES, MAX_EXPERIENCE_YEARS, normalizeResume } from '@naran
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceList, FormField, Stepper } from '@/components';
-import { buildServiceOption } from '../../consoles';
+import { buildServiceOption, useAreas } from '../../consoles';
 import { AreaListField } from '../areaFields';
 import { formatYears } from '../labels';
-import { useAreas } from '../queries';
 import { ResumePreview } from './ResumePreviewScreen';
 
 function IdentityStep({ control }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, QueryPlaceholder, Sheet } from '@/components';
 import { AreaGrid } from './AreaGrid';
-import { useAreas } from './queries';
+import { useAreas } from './useAreas';
 
 function AreaChoices({ districts, initialProvince, value, onSelect }) {
   const { t } = useTranslation();

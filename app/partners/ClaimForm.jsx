@@ -1,4 +1,4 @@
-import { formatPhone, SERVICE_TYPES, validateCenterClaim } from '@naranhi/domain';
+import { SERVICE_TYPES, validateCenterClaim } from '@naranhi/domain';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
@@ -12,11 +12,8 @@ import {
   PhoneField,
   SegmentedControl,
 } from '@/components';
-import { useCenter } from '@/hooks/useCenter';
 import { submitClaim } from '@/services/partnerService';
-import { buildServiceOption, FormScreen, RecordScreen, useServerForm } from '../consoles';
-
-const EMPTY_REGISTRATION = { name: '', institutionCode: '', address: null, types: [] };
+import { buildServiceOption, FormScreen, useServerForm } from '../consoles';
 
 function convertToClaim(formValues) {
   return { ...formValues, ...formValues.address };
@@ -60,16 +57,12 @@ function RegistrationFields({ control }) {
 }
 
 /** Claims the listed `center`, or without it registers a new one. */
-function ClaimForm({ title, center }) {
+export function ClaimForm({ title, center, defaultValues }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [claimId] = useState(randomUUID);
   const form = useServerForm({
-    defaultValues: {
-      ...(center ? { centerId: center.id } : EMPTY_REGISTRATION),
-      contactName: '',
-      centerPhone: formatPhone(center?.phone ?? ''),
-    },
+    defaultValues,
     validate: (values) => validateCenterClaim(convertToClaim(values)),
     saveValues: (values) => submitClaim(claimId, convertToClaim(values)),
     savedMessage: t('claims.submitted'),
@@ -104,17 +97,4 @@ function ClaimForm({ title, center }) {
       <Notice message={t('claims.verificationNotice')} />
     </FormScreen>
   );
-}
-
-export function CenterClaimScreen({ route }) {
-  const { t } = useTranslation();
-  const query = useCenter(route.params.centerId);
-  const title = t('claims.formTitle');
-  if (!query.data) return <RecordScreen title={title} query={query} />;
-  return <ClaimForm title={title} center={query.data} />;
-}
-
-export function CenterRegistrationScreen() {
-  const { t } = useTranslation();
-  return <ClaimForm title={t('claims.registerCenter')} />;
 }
