@@ -6,6 +6,7 @@ import { colors } from '@/constants/theme';
 
 const PIN_WIDTH = 26;
 const PIN_HEIGHT = 34;
+const TARGET_SIZE = 48;
 
 /** Decoration in place of tiles. Only the pins and the circle are geographic. */
 function Backdrop() {
@@ -39,12 +40,16 @@ function Pin({ pin, x, y, onPress }) {
   return (
     <Pressable
       role={onPress ? 'button' : 'img'}
-      testID="mapPin"
       aria-label={pin.label}
       style={{
         position: 'absolute',
-        left: x - PIN_WIDTH / 2,
-        top: y - PIN_HEIGHT,
+        left: x - TARGET_SIZE / 2,
+        top: y - TARGET_SIZE,
+        width: TARGET_SIZE,
+        height: TARGET_SIZE,
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        pointerEvents: onPress ? 'auto' : 'none',
         zIndex: pin.isHighlighted ? 2 : 1,
       }}
       onPress={() => onPress?.(pin)}

@@ -23,8 +23,7 @@ function listLayoutDefects() {
     const { width, height, left, right } = element.getBoundingClientRect();
     const text = element.dir === 'auto' ? element.textContent : '';
     const description = element.ariaLabel ?? element.textContent;
-    // On the phone, the map SDK sets the size of a pin.
-    if (height === 0 || element.dataset.testid === 'mapPin') return [];
+    if (height === 0) return [];
 
     if (RAW_VALUE_PATTERN.test(text.replace(/\S+\.kr/g, ''))) return `Raw value: ${text}`;
     if (CONTROL_ROLES.includes(element.role) && Math.min(width, height) < MIN_TARGET_SIZE) {
