@@ -1,13 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@/contexts/SessionContext';
 import { useAccount, useUpdateAccount } from '@/hooks/useAccount';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { getAccount } from '@/services/accountService';
-import { replaceAccount } from '@/stores/authStore';
 import { outboxStore } from '@/stores/outboxStore';
+import { useServerAccount } from './useServerAccount';
 
 const FLUSH_DEBOUNCE_MS = 400;
 const FLUSH_RETRY_INTERVAL_MS = 10_000;
@@ -31,17 +29,12 @@ function useOutboxSync() {
   }, [entries, flushOutbox, isOnline]);
 }
 
-/** Follows the server's copy of the account, and reports the language for push notifications. */
-function useAccountSync() {
+/** Reports the app's language, in which the server writes push notifications. */
+function useLanguageSync() {
   const { language } = useTranslation().i18n;
   const isOnline = useIsOnline();
   const accountLanguage = useAccount().language;
   const { mutate: updateAccount } = useUpdateAccount();
-  const { data: serverAccount } = useQuery({ queryKey: ['account'], queryFn: getAccount });
-
-  useEffect(() => {
-    if (serverAccount) replaceAccount(serverAccount);
-  }, [serverAccount]);
 
   useEffect(() => {
     if (isOnline && language !== accountLanguage) updateAccount({ language });
@@ -50,6 +43,7 @@ function useAccountSync() {
 
 export function SyncEffects() {
   useOutboxSync();
-  useAccountSync();
+  useServerAccount();
+  useLanguageSync();
   return null;
 }

@@ -71,6 +71,15 @@ test('offers every role except operator', async () => {
   expect(screen.queryByText('Operator')).toBeNull();
 });
 
+test('adopts an operator role that was granted during sign-up', async () => {
+  await renderScreen(RoleScreen, {
+    account: buildAccount({ role: null }),
+    handlers: { 'GET /account': buildAccount({ role: 'operator' }) },
+  });
+
+  await waitFor(() => expect(useAuthStore.getState().account.role).toBe('operator'));
+});
+
 test('requires a separate consent for health data', async () => {
   const { api, user } = await renderScreen(ConsentScreen, {
     account: buildAccount({ role: null }),
