@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { Card, IconCircle } from '@/components';
+import { Card, FilterChips, IconCircle } from '@/components';
 import { useSelectedCard } from '@/hooks/useCards';
 import { CardHero } from '../cards/CardHero';
 
@@ -10,7 +10,7 @@ const CARD_GAP = 10;
 // The screen's left margin, the gap, and the visible edge of the next card.
 const RESERVED_WIDTH = 20 + CARD_GAP + 54;
 
-/** The family cards, side by side. The card in view is the selected one. */
+/** The family cards, side by side. The card in view is the selected one, and chips name them all. */
 export function CardStrip({ cards }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -35,36 +35,46 @@ export function CardStrip({ cards }) {
   }
 
   return (
-    <View className="-mx-5">
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        snapToInterval={cardInterval}
-        decelerationRate="fast"
-        onContentSizeChange={() =>
-          scrollViewRef.current.scrollTo({ x: selectedOffset, animated: false })
-        }
-        onMomentumScrollEnd={selectCardInView}
-        contentContainerStyle={{ gap: CARD_GAP, paddingHorizontal: 20 }}
-      >
-        {cards.map((card) => (
-          <CardHero
-            key={card.id}
-            card={card}
-            style={{ width: cardWidth }}
-            onOpen={() => openCard(card.id)}
-          />
-        ))}
-        <Card
-          spacing="none"
-          className="w-14 items-center justify-center"
-          label={t('cards.add')}
-          onPress={() => navigation.navigate('CardEditor')}
+    <>
+      {cards.length > 1 && (
+        <FilterChips
+          label={t('cards.select')}
+          options={cards.map(({ id, name }) => ({ value: id, label: name }))}
+          value={selectedCard?.id}
+          onChange={selectCard}
+        />
+      )}
+      <View className="-mx-5">
+        <ScrollView
+          ref={scrollViewRef}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          snapToInterval={cardInterval}
+          decelerationRate="fast"
+          onContentSizeChange={() =>
+            scrollViewRef.current.scrollTo({ x: selectedOffset, animated: false })
+          }
+          onMomentumScrollEnd={selectCardInView}
+          contentContainerStyle={{ gap: CARD_GAP, paddingHorizontal: 20 }}
         >
-          <IconCircle icon="add" size={40} />
-        </Card>
-      </ScrollView>
-    </View>
+          {cards.map((card) => (
+            <CardHero
+              key={card.id}
+              card={card}
+              style={{ width: cardWidth }}
+              onOpen={() => openCard(card.id)}
+            />
+          ))}
+          <Card
+            spacing="none"
+            className="w-14 items-center justify-center"
+            label={t('cards.add')}
+            onPress={() => navigation.navigate('CardEditor')}
+          >
+            <IconCircle icon="add" size={40} />
+          </Card>
+        </ScrollView>
+      </View>
+    </>
   );
 }

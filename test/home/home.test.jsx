@@ -31,6 +31,18 @@ test('opens a shortcut for the selected card', async () => {
   expect(navigate).toHaveBeenLastCalledWith('CostCalculator', { cardId: 'card-2' });
 });
 
+test('selects a card by its name', async () => {
+  const cards = [buildCard(), buildCard({ id: 'card-2', name: '박영호' })];
+  const { navigate, user } = await renderScreen(HomeScreen, {
+    handlers: { 'GET /cards': buildList(cards) },
+  });
+
+  await user.press(await screen.findByRole('radio', { name: '박영호' }));
+  await user.press(screen.getByRole('button', { name: 'Costs' }));
+
+  expect(navigate).toHaveBeenLastCalledWith('CostCalculator', { cardId: 'card-2' });
+});
+
 test('shows the offline banner when the connection drops', async () => {
   const { adapters } = await renderScreen(HomeScreen, {
     handlers: { 'GET /cards': buildList([]) },
