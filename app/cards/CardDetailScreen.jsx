@@ -14,6 +14,8 @@ import { CardFacts } from './CardFacts';
 import { CardHero } from './CardHero';
 import { useSuggestions } from './useSuggestions';
 
+const LATE_RENEWAL_KINDS = ['renewLate', 'resumeLateRenewal'];
+
 /** The suggestions after the first, which CardHero shows. */
 function OtherSuggestions({ card }) {
   const { t } = useTranslation();
@@ -23,7 +25,7 @@ function OtherSuggestions({ card }) {
 
   return (
     <RowGroup>
-      {suggestions.some(({ kind }) => kind === 'renewLate') && (
+      {suggestions.some(({ kind }) => LATE_RENEWAL_KINDS.includes(kind)) && (
         <ListRow
           icon="call"
           tone="rose"

@@ -3,7 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet, QueryState, Screen, UnsavedChangesGuard } from '@/components';
+import {
+  Button,
+  ConfirmSheet,
+  Heading,
+  QueryState,
+  Screen,
+  UnsavedChangesGuard,
+} from '@/components';
 import { useToast } from '@/contexts/ToastContext';
 import { useCard, useCardWrites, useSelectedCard } from '@/hooks/useCards';
 import { useDomainForm } from '@/hooks/useDomainForm';
@@ -83,6 +90,7 @@ function CardForm({ card }) {
       title={t(card ? 'cards.editTitle' : 'cards.add')}
       footer={<Button label={t('common.save')} onPress={() => handleSubmit(saveValues)()} />}
     >
+      {!card && <Heading variant="question" title={t('cards.question')} />}
       <CardFields control={control} />
       {card && (
         <Button

@@ -9,6 +9,7 @@ import {
   SegmentedControl,
   SelectField,
 } from '@/components';
+import { GradeExpiryField } from './GradeExpiryField';
 
 export function CardFields({ control }) {
   const { t } = useTranslation();
@@ -66,16 +67,7 @@ export function CardFields({ control }) {
           hint={t('cards.gradeHint')}
           options={buildOptions(GRADES, 'grades')}
         />
-        {grade !== 'none' && (
-          <FormField
-            control={control}
-            name="gradeExpiry"
-            as={DateField}
-            label={t('cards.gradeExpiry')}
-            hint={t('cards.gradeExpiryHint')}
-            placeholder={t('common.example', { value: '20280310' })}
-          />
-        )}
+        {grade !== 'none' && <GradeExpiryField control={control} />}
       </Card>
     </>
   );

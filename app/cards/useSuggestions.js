@@ -11,6 +11,7 @@ import { formatEstimate } from '../assessments/results/estimateText';
 import { getTabRoute } from '../navigation/tabRoute';
 
 const getStatusRoute = ({ applicationId }) => ['ApplicationStatus', { applicationId }];
+const getFormRoute = ({ applicationId }) => ['ApplicationForm', { applicationId }];
 const defineStartRoute =
   (type) =>
   ({ cardId }) => ['ApplicationStart', { cardId, type }];
@@ -22,17 +23,16 @@ const ACTIONS_BY_KIND = {
   resendApplication: { icon: 'alert-circle', tone: 'rose', getRoute: getStatusRoute },
   trackApplication: { icon: 'print', tone: 'blue', getRoute: getStatusRoute },
   followUpApplication: { icon: 'flag', tone: 'green', getRoute: getStatusRoute },
-  resumeDraft: {
-    icon: 'create',
-    tone: 'blue',
-    getRoute: ({ applicationId }) => ['ApplicationForm', { applicationId }],
-  },
+  resumeDraft: { icon: 'create', tone: 'blue', getRoute: getFormRoute },
+  resumeRenewal: { icon: 'create', tone: 'amber', getRoute: getFormRoute },
+  resumeLateRenewal: { icon: 'create', tone: 'rose', getRoute: getFormRoute },
   apply: { icon: 'document-text', tone: 'blue', getRoute: defineStartRoute('first') },
   reapply: { icon: 'document-text', tone: 'blue', getRoute: defineStartRoute('first') },
   renew: { icon: 'refresh', tone: 'amber', getRoute: defineStartRoute('renewal') },
   renewLate: { icon: 'refresh', tone: 'rose', getRoute: defineStartRoute('renewal') },
   changeGrade: { icon: 'swap-vertical', tone: 'blue', getRoute: defineStartRoute('change') },
-  addExpiry: { icon: 'calendar', tone: 'amber', getRoute: defineCardRoute('CardEditor') },
+  // The type screen asks for the date first, and then says when to renew.
+  addExpiry: { icon: 'calendar', tone: 'amber', getRoute: defineCardRoute('ApplicationStart') },
   findCenters: { icon: 'location', tone: 'green', getRoute: () => getTabRoute('CentersTab') },
   takeQuickTest: { icon: 'timer', tone: 'purple', getRoute: defineCardRoute('QuickTest') },
   takeDetailedTest: {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListRow, QueryState, RowGroup, Screen } from '@/components';
+import { ListRow, QueryState, RowGroup, Screen } from '@/components';
 import { useApplications } from '@/hooks/useApplications';
 import { useCards, useSelectedCard } from '@/hooks/useCards';
 import { queryClient } from '@/services/queryClient';
+import { NoCardState } from '../cards/NoCardState';
 import { RejectedWrites } from '../sync/RejectedWrites';
 import { CardStrip } from './CardStrip';
 import { Shortcuts } from './Shortcuts';
@@ -21,16 +22,7 @@ export function HomeScreen({ navigation }) {
           cards.length > 0 ? (
             <CardStrip cards={cards} />
           ) : (
-            <EmptyState
-              illustration="family"
-              title={t('home.emptyTitle')}
-              description={t('home.emptyDescription')}
-              action={{
-                icon: 'add',
-                label: t('cards.add'),
-                onPress: () => navigation.navigate('CardEditor'),
-              }}
-            />
+            <NoCardState title={t('home.emptyTitle')} description={t('home.emptyDescription')} />
           )
         }
       </QueryState>

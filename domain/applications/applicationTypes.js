@@ -42,13 +42,3 @@ export function recommendFormTitle(card, today) {
   const [formTitle] = listFormTitles(card, today);
   return FORM_TITLES[formTitle].type === 'change' ? null : formTitle;
 }
-
-/** Returns another undecided application with the card and form title of `application`, or null. */
-export function findDuplicateApplication(applications, application) {
-  const isDuplicate = (other) =>
-    other.id !== application.id &&
-    other.cardId === application.cardId &&
-    getFormTitle(other) === getFormTitle(application) &&
-    !other.decision;
-  return applications.find(isDuplicate) ?? null;
-}

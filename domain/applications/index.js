@@ -1,6 +1,7 @@
 export * from './applicationTypes.js';
 export * from './erasure.js';
 export * from './formData.js';
+export * from './openApplications.js';
 export * from './prefill.js';
 export * from './requirements.js';
 export * from './residentNumber.js';

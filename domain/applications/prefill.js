@@ -1,4 +1,5 @@
 // The text in this file is printed on the form, so it is Korean in every app language.
+import { parsePhone } from '../phone.js';
 import { EMPTY_FORM_DATA, eraseResidentNumbers, mergeFormData } from './formData.js';
 
 export const COMMON_RELATIONSHIPS = {
@@ -41,14 +42,21 @@ function getCardResidence({ address, regionCode }) {
   };
 }
 
-export function prefillFromCard(card, accountPhone) {
+/** The agent of `formData` is the user if it has the account's phone number. */
+function getUserDetails({ filer, agent }, accountPhone) {
+  const isUser = filer === 'agent' && parsePhone(agent.phone) === parsePhone(accountPhone);
+  return isUser ? { name: agent.name, address: agent.address } : {};
+}
+
+/** `otherFormData`, a form that was sent for another card, gives the user's name and address. */
+export function prefillFromCard(card, accountPhone, otherFormData = EMPTY_FORM_DATA) {
   const isSelf = card.relation === 'self';
   const relationship = AGENT_RELATIONSHIPS_BY_RELATION[card.relation];
   return mergeFormData(EMPTY_FORM_DATA, {
     applicant: { name: card.name, phone: isSelf ? accountPhone : '', ...getCardResidence(card) },
     filer: isSelf ? 'self' : 'agent',
     agent: {
-      phone: isSelf ? '' : accountPhone,
+      ...(!isSelf && { phone: accountPhone, ...getUserDetails(otherFormData, accountPhone) }),
       ...(relationship && { type: 'family', relationship }),
     },
     mail: { addressee: 'applicant', address: 'registered' },

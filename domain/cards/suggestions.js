@@ -1,3 +1,4 @@
+import { isApplicationOpen } from '../applications/openApplications.js';
 import { getRenewalWindow } from './renewal.js';
 
 const GRADES_BY_SEVERITY = ['none', 'cognitive', '5', '4', '3', '2', '1'];
@@ -8,9 +9,12 @@ const SUGGESTION_KINDS_BY_STATUS = {
   sending: 'trackApplication',
   sent: 'followUpApplication',
 };
+const DRAFT_KINDS_BY_RENEWAL_STATUS = { open: 'resumeRenewal', late: 'resumeLateRenewal' };
 const KINDS_BY_PRIORITY = [
   'resendApplication',
+  'resumeLateRenewal',
   'renewLate',
+  'resumeRenewal',
   'renew',
   'resumeDraft',
   'trackApplication',
@@ -24,6 +28,18 @@ const KINDS_BY_PRIORITY = [
   'takeDetailedTest',
   'calculateCost',
 ];
+
+/** A renewal draft keeps its deadline in view. After expiry, only a first application can be sent. */
+function suggestForApplication({ id: applicationId, type, status }, { renewalWindow, isExpired }) {
+  const isDraft = status === 'draft';
+  if (isDraft && isExpired && type !== 'first') return null;
+
+  const renewalKind = DRAFT_KINDS_BY_RENEWAL_STATUS[renewalWindow?.status];
+  if (isDraft && type === 'renewal' && renewalKind) {
+    return { kind: renewalKind, applicationId, ...renewalWindow };
+  }
+  return { kind: SUGGESTION_KINDS_BY_STATUS[status], applicationId };
+}
 
 function suggestWithoutGrade({ isExpired, hasOpenApplication, testResults, detailedResult }) {
   return [
@@ -59,7 +75,9 @@ function suggestWithGrade({ card, renewalWindow, hasOpenApplication, matches, de
 export function listSuggestions({ card, today, applications, matches, testResults }) {
   const renewalWindow = getRenewalWindow(card, today);
   const isExpired = renewalWindow?.status === 'expired';
-  const openApplications = applications.filter(({ decision }) => !decision);
+  const openApplications = applications.filter((application) =>
+    isApplicationOpen(application, today),
+  );
   const facts = {
     card,
     renewalWindow,
@@ -71,10 +89,7 @@ export function listSuggestions({ card, today, applications, matches, testResult
   };
 
   return [
-    ...openApplications.map(({ id, status }) => ({
-      kind: SUGGESTION_KINDS_BY_STATUS[status],
-      applicationId: id,
-    })),
+    ...openApplications.map((application) => suggestForApplication(application, facts)),
     ...(card.grade === 'none' || isExpired ? suggestWithoutGrade(facts) : suggestWithGrade(facts)),
   ]
     .filter(Boolean)

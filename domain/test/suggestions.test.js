@@ -39,6 +39,30 @@ test('suggests applying again after a refusal', () => {
   assert.equal(listKinds(UNGRADED_CARD, { applications })[0], 'apply');
 });
 
+for (const [daysUntilExpiry, expectedKind] of [
+  [60, 'resumeRenewal'],
+  [10, 'resumeLateRenewal'],
+  [-1, 'reapply'],
+]) {
+  test(`suggests ${expectedKind} for a renewal draft at ${daysUntilExpiry} days until expiry`, () => {
+    const applications = [{ type: 'renewal', status: 'draft' }];
+
+    assert.equal(listKinds(buildGradedCard(daysUntilExpiry), { applications })[0], expectedKind);
+  });
+}
+
+for (const [daysSinceDelivery, expectedKind] of [
+  [180, 'followUpApplication'],
+  [181, 'renew'],
+]) {
+  test(`suggests ${expectedKind} ${daysSinceDelivery} days after a renewal without a result`, () => {
+    const finishedAt = `${addDays(TODAY, -daysSinceDelivery)}T03:00:00.000Z`;
+    const applications = [{ type: 'renewal', status: 'sent', finishedAt }];
+
+    assert.equal(listKinds(buildGradedCard(60), { applications })[0], expectedKind);
+  });
+}
+
 test('puts a failed application first', () => {
   const applications = [{ type: 'change', status: 'failed' }];
 

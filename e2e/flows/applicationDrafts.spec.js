@@ -123,7 +123,7 @@ test('the review reports a character that the form cannot print, at its field', 
   await form.openCompleteDraft(page, { formData: { applicant: { name: '김순자😀' } } });
   const message = await getButton(page, APPLICANT_ROW_NAME).getByRole('alert').textContent();
 
-  await tapButton(page, 'Send by fax');
+  await tapButton(page, 'Go to the first error');
 
   await expect(getInput(page, 'Full name')).toBeFocused();
   await expect(page.getByRole('alert')).toHaveText(message);

@@ -153,3 +153,12 @@ test('a sent application stays readable after its card is deleted', async ({ pag
   await expect(getText(page, '400315-2******')).toBeVisible();
   await expect(getButton(page, /Edit/)).toHaveCount(0);
 });
+
+test('a card that is added from the type screen becomes the applicant', async ({ page }) => {
+  await form.openTypeScreen(page, { name: '박영호' });
+  await tapButton(page, '박영호');
+
+  await addMotherCard(page);
+
+  await expect(getButton(page, '김순자')).toBeVisible();
+});

@@ -124,3 +124,13 @@ test('a 401 returns to sign-in and keeps the unsent edit', async ({ page }) => {
 
   await expect.poll(() => listCardNames(user)).toEqual(['김순희']);
 });
+
+test('Add expiry date shows that field without scrolling', async ({ page }) => {
+  const user = await createUser();
+  await createCard(user, { grade: '3' });
+  await openApp(page, user);
+
+  await tapButton(page, 'Add expiry date');
+
+  await expect(getInput(page, 'Grade expiry date')).toBeInViewport();
+});

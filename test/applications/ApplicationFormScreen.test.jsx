@@ -169,11 +169,11 @@ test('Send queues the reviewed packet and opens the status', async () => {
   expect(api.listRequests(SEND_ROUTE)).toMatchObject([{ body: { packetId: 'packet-1' } }]);
 });
 
-test('Send opens the first invalid step of an incomplete draft', async () => {
+test('the review of an incomplete draft leads to the first invalid step', async () => {
   const { user } = await renderForm({ formData: { hasMentalIllness: null } });
-  expect(screen.getByText('Correct the items marked in red first.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send by fax' })).toBeNull();
 
-  await pressButton(user, 'Send by fax');
+  await pressButton(user, 'Go to the first error');
 
   expect(screen.getByText('Were they treated in the last 6 months?')).toBeOnTheScreen();
 });
@@ -185,4 +185,42 @@ test('offers no Send for a renewal whose grade has expired', async () => {
 
   expect(screen.getByText(/The grade has expired/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Send by fax' })).toBeNull();
+});
+
+test('leads from an expired renewal to a first application', async () => {
+  const card = { grade: '3', gradeExpiry: '2020-01-01' };
+  const { user } = await renderForm({ type: 'renewal' }, { card });
+
+  await pressButton(user, 'New application');
+
+  expect(await screen.findByRole('radio', { name: 'First-time application' })).toBeChecked();
+});
+
+describe('after the filer changes', () => {
+  async function renderWithChangedFiler(options) {
+    const formData = { guardian: { status: 'none' }, mail: { addressee: 'applicant' } };
+    const result = await renderForm({ formData }, options);
+    await screen.findByText('ID (1)');
+    await pressButton(result.user, /^Filed by/);
+    await result.user.press(screen.getByRole('radio', { name: 'The applicant' }));
+    await pressButton(result.user, 'Review');
+    return result;
+  }
+
+  test('the attached ID blocks the review', async () => {
+    const { user } = await renderWithChangedFiler();
+
+    await pressButton(user, 'Review');
+
+    expect(screen.getByText('Check that the ID belongs to whoever files.')).toBeOnTheScreen();
+  });
+
+  test('confirming the ID continues to the signatures', async () => {
+    const { user } = await renderWithChangedFiler();
+
+    await pressButton(user, "It's 김순자's ID");
+    await pressButton(user, 'Review');
+
+    expect(await screen.findByText('Sign the form')).toBeOnTheScreen();
+  });
 });

@@ -47,7 +47,7 @@ test('asks for a missing expiry date, then recommends the renewal', async () => 
 
 test('warns before a second application of the same type', async () => {
   const { user } = await renderApplicationScreen('ApplicationStart', {
-    application: SENT_APPLICATION,
+    application: { ...SENT_APPLICATION, finishedAt: new Date().toISOString() },
   });
 
   await pressButton(user, 'Start the form');

@@ -3,7 +3,6 @@ import { useEffect } from 'react';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useToast } from '@/contexts/ToastContext';
-import { useAccount } from '@/hooks/useAccount';
 import { useAccountStore } from '@/hooks/useAccountStore';
 import { useApplications } from '@/hooks/useApplications';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -74,10 +73,8 @@ function usePickerRecovery() {
 
 /** Sends the picked files, and deletes those whose application was sent or discarded. */
 export function AttachmentEffects() {
-  const { role } = useAccount();
   const uploads = useAccountStore(uploadStore, (state) => state.uploads);
   usePickerRecovery();
 
-  if (role !== 'family') return null;
   return uploads.map((upload) => <UploadEffects key={upload.id} upload={upload} />);
 }

@@ -1,5 +1,6 @@
 import { ATTACHMENT_EXTENSIONS_BY_MIME_TYPE, getAttachmentFileError } from '@naranhi/domain';
 import { randomUUID } from 'expo-crypto';
+import { ApiError } from '@/services/apiError';
 import { deleteAttachment, saveAttachment } from '@/services/attachmentService';
 import { queryClient } from '@/services/queryClient';
 import { isUploadPending, uploadStore, useUploadProgress } from './uploadStore';
@@ -96,4 +97,11 @@ export async function flushUploads(session, uploadId) {
     await sendUpload(session, upload);
   }
   await session.flushOutbox();
+}
+
+/** Throws if a file of `applicationId` is still queued after a flush, which means it was refused. */
+export function assertFilesUploaded(session, applicationId) {
+  if (getQueue(session).uploads.some((upload) => upload.applicationId === applicationId)) {
+    throw new ApiError({ code: 'refused_file_remains' });
+  }
 }

@@ -75,5 +75,16 @@ export function useDraftWrites() {
     saveDraft({ ...getLocalDraft(session, draftId), step });
   }
 
-  return { createDraft, saveField, saveSignature, saveStep, discardDraft: deleteItem };
+  function saveUnconfirmedFileIds(draftId, unconfirmedFileIds) {
+    saveDraft({ ...getLocalDraft(session, draftId), unconfirmedFileIds });
+  }
+
+  return {
+    createDraft,
+    saveField,
+    saveSignature,
+    saveStep,
+    saveUnconfirmedFileIds,
+    discardDraft: deleteItem,
+  };
 }

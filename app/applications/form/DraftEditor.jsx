@@ -9,6 +9,7 @@ import { usePreventRemove, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useToday } from '@/hooks/useToday';
 import { useAttachments } from '../attachments/useAttachments';
+import { useIdentityCheck } from '../attachments/useIdentityCheck';
 import { useDraftWrites } from '../drafts/useDraftWrites';
 import { ReviewStep } from '../review/ReviewStep';
 import { StepForm } from './StepForm';
@@ -16,6 +17,7 @@ import { StepForm } from './StepForm';
 function useDraftErrors(draft, card) {
   const today = useToday();
   const { data, attachmentKinds, refusedUploads } = useAttachments(draft.id);
+  const identityCheck = useIdentityCheck(draft);
   return {
     ...validateApplication({
       ...draft,
@@ -24,6 +26,7 @@ function useDraftErrors(draft, card) {
       card,
       today,
     }),
+    ...(identityCheck.isPending && { 'attachments.unconfirmed': 'identity_document_unconfirmed' }),
     ...(refusedUploads.length > 0 && { 'attachments.refused': 'refused_file_remains' }),
   };
 }

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components';
 import { useDomainForm } from '@/hooks/useDomainForm';
+import { useIdentityCheck } from '../attachments/useIdentityCheck';
 import { hasSignature, useDraftWrites } from '../drafts/useDraftWrites';
 import { STEP_COMPONENTS } from '../steps';
 import { StepContext } from './StepContext';
@@ -16,6 +17,7 @@ export function StepForm(props) {
   const { draft, card, step, progress, stepErrors, initialErrors, leadsToReview, onNext } = props;
   const { t } = useTranslation();
   const { saveField } = useDraftWrites();
+  const identityCheck = useIdentityCheck(draft);
   const form = useDomainForm({ defaultValues: draft.formData, validate: () => stepErrors });
   const showsErrors = hasFieldErrors(form.formState.errors);
   const StepFields = STEP_COMPONENTS[step];
@@ -36,6 +38,7 @@ export function StepForm(props) {
     const value = typeof input === 'string' ? input.slice(0, MAX_DRAFT_TEXT_LENGTH) : input;
     form.setValue(fieldName, value);
     saveField(draft.id, fieldName, value);
+    identityCheck.handleFieldChange(fieldName, value);
   }
 
   const footer = (

@@ -31,7 +31,7 @@ export function StepScreen({ draft, card, step, children, ...screenProps }) {
   const { t } = useTranslation();
   const [isExiting, setIsExiting] = useState(false);
   const summary = useApplications().data?.find(({ id }) => id === draft.id);
-  const question = t(`applications.steps.${step}.question`);
+  const question = t(`applications.steps.${step}.question`, { name: card.name });
   const description = t(`applications.steps.${step}.description`);
   useAnnouncement(question);
 

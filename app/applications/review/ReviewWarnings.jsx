@@ -12,14 +12,15 @@ import { RenewalNotice } from '../start/RenewalNotice';
 export function ReviewWarnings({ draft, card }) {
   const { t } = useTranslation();
   const { data: applications = [] } = useApplications();
-  const renewalStatus = getRenewalWindow(card, useToday())?.status;
+  const today = useToday();
+  const renewalStatus = getRenewalWindow(card, today)?.status;
   const filedApplications = applications.filter(
     ({ status }) => !['draft', 'failed'].includes(status),
   );
 
   return (
     <>
-      {findDuplicateApplication(filedApplications, draft) && (
+      {findDuplicateApplication(filedApplications, draft, today) && (
         <Notice
           tone="amber"
           icon="copy"

@@ -22,18 +22,13 @@ function useSendPacket(applicationId, packetQuery) {
   });
 }
 
-/** The review's footer. While the draft has `fieldErrors`, Send opens the first invalid step. */
+/** The review's footer. While the draft has `fieldErrors`, its button opens the first invalid step. */
 export function SendAction({ draft, packetQuery, fieldErrors, onCorrect }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sendPacket = useSendPacket(draft.id, packetQuery);
   const invalidStep = findFirstInvalidStep(fieldErrors);
-
-  function sendOrCorrect() {
-    const openStatus = () => navigation.replace('ApplicationStatus', { applicationId: draft.id });
-    if (invalidStep) onCorrect(invalidStep, fieldErrors);
-    else sendPacket.mutate(undefined, { onSuccess: openStatus });
-  }
+  const openStatus = () => navigation.replace('ApplicationStatus', { applicationId: draft.id });
 
   // The card's grade or expiry date excludes this type, and no step can correct that.
   if (fieldErrors.type) {
@@ -41,9 +36,24 @@ export function SendAction({ draft, packetQuery, fieldErrors, onCorrect }) {
       <>
         <ErrorNotice error={{ code: fieldErrors.type }} />
         <Button
-          variant="secondary"
+          label={t('applications.history.start')}
+          onPress={() => navigation.replace('ApplicationStart', { cardId: draft.cardId })}
+        />
+        <Button
+          variant="text"
           label={t('cards.editTitle')}
           onPress={() => navigation.navigate('CardEditor', { cardId: draft.cardId })}
+        />
+      </>
+    );
+  }
+  if (invalidStep) {
+    return (
+      <>
+        <ErrorNotice error={{ code: 'application_incomplete' }} />
+        <Button
+          label={t('applications.review.correct')}
+          onPress={() => onCorrect(invalidStep, fieldErrors)}
         />
       </>
     );
@@ -51,12 +61,12 @@ export function SendAction({ draft, packetQuery, fieldErrors, onCorrect }) {
   // Send replaces the Review button. It is busy at first, so a double tap on Review sends nothing.
   return (
     <>
-      <ErrorNotice error={invalidStep ? { code: 'application_incomplete' } : sendPacket.error} />
+      <ErrorNotice error={sendPacket.error} />
       <Button
         icon="send"
         label={t('applications.review.send')}
         isLoading={packetQuery.isFetching || sendPacket.isPending}
-        onPress={sendOrCorrect}
+        onPress={() => sendPacket.mutate(undefined, { onSuccess: openStatus })}
       />
     </>
   );

@@ -7,7 +7,7 @@ import { ApiError } from '@/services/apiError';
 import { getApplication } from '@/services/applicationService';
 import { createPacket } from '@/services/packetService';
 import { outboxStore } from '@/stores/outboxStore';
-import { uploadStore } from '../attachments/uploadStore';
+import { assertFilesUploaded } from '../attachments/uploadQueue';
 import { useFlushUploads } from '../attachments/useFlushUploads';
 import { removeLocalDraft } from '../drafts/localDrafts';
 
@@ -18,11 +18,7 @@ function assertSynced(session, draft) {
     .getState()
     .entries.find(({ id, rejection }) => rejection && [draft.id, draft.cardId].includes(id));
   if (rejectedEntry) throw new ApiError(rejectedEntry.rejection);
-
-  const { uploads } = session.getStore(uploadStore).getState();
-  if (uploads.some(({ applicationId }) => applicationId === draft.id)) {
-    throw new ApiError({ code: 'refused_file_remains' });
-  }
+  assertFilesUploaded(session, draft.id);
 }
 
 /**

@@ -1,23 +1,28 @@
-import { useState } from 'react';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryState, Screen } from '@/components';
+import { QueryState, Screen } from '@/components';
 import { useCards, useSelectedCard } from '@/hooks/useCards';
+import { NoCardState } from '../../cards/NoCardState';
 import { TypeSelection } from './TypeSelection';
 
-export function ApplicationStartScreen({ navigation, route }) {
+/** Follows the selected card, so a card that is added from this screen becomes the applicant. */
+export function ApplicationStartScreen({ route }) {
+  const { cardId, type } = route.params ?? {};
   const { t } = useTranslation();
   const cardsQuery = useCards();
-  const { card: selectedCard } = useSelectedCard();
-  const [cardId, setCardId] = useState(route.params?.cardId);
-  const card = cardsQuery.data?.find(({ id }) => id === cardId) ?? selectedCard;
+  const { card, selectCard } = useSelectedCard();
+
+  useLayoutEffect(() => {
+    if (cardId) selectCard(cardId);
+  }, [cardId, selectCard]);
 
   if (card) {
     return (
       <TypeSelection
         key={card.id}
         card={card}
-        isChangeSuggested={route.params?.type === 'change' && route.params.cardId === card.id}
-        onChangeCard={setCardId}
+        isChangeSuggested={type === 'change' && cardId === card.id}
+        onChangeCard={selectCard}
       />
     );
   }
@@ -25,15 +30,9 @@ export function ApplicationStartScreen({ navigation, route }) {
     <Screen title={t('applications.start.title')}>
       <QueryState query={cardsQuery}>
         {() => (
-          <EmptyState
-            illustration="family"
+          <NoCardState
             title={t('applications.start.noCardTitle')}
             description={t('applications.start.noCardDescription')}
-            action={{
-              icon: 'add',
-              label: t('cards.add'),
-              onPress: () => navigation.navigate('CardEditor'),
-            }}
           />
         )}
       </QueryState>

@@ -1,8 +1,9 @@
 import { collectFieldErrors, getDateError, parseDate } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, DateField, FormField, Heading } from '@/components';
+import { Button, Card, Heading } from '@/components';
 import { useCardWrites } from '@/hooks/useCards';
 import { useDomainForm } from '@/hooks/useDomainForm';
+import { GradeExpiryField } from '../../cards/GradeExpiryField';
 
 /** Asks for the grade's expiry date, which decides whether a renewal is open. */
 export function ExpiryQuestion({ card }) {
@@ -23,13 +24,7 @@ export function ExpiryQuestion({ card }) {
         title={t('suggestions.addExpiry.title')}
         description={t('applications.expiry.description')}
       />
-      <FormField
-        control={control}
-        name="gradeExpiry"
-        as={DateField}
-        label={t('cards.gradeExpiry')}
-        placeholder={t('common.example', { value: '20280310' })}
-      />
+      <GradeExpiryField isRequired control={control} />
       <Button
         variant="secondary"
         label={t('applications.expiry.save')}

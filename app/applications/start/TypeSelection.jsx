@@ -47,10 +47,8 @@ export function TypeSelection({ card, isChangeSuggested, onChangeCard }) {
       return;
     }
 
-    const existingApplication = findDuplicateApplication(applications, {
-      cardId: card.id,
-      ...FORM_TITLES[formTitle],
-    });
+    const newApplication = { cardId: card.id, ...FORM_TITLES[formTitle] };
+    const existingApplication = findDuplicateApplication(applications, newApplication, today);
     if (existingApplication) setDuplicate(existingApplication);
     else startDraft.mutate(formTitle);
   }

@@ -16,14 +16,15 @@ export function useStartDraft(card) {
   const { showToast } = useToast();
   const { createDraft } = useDraftWrites();
   const { data: applications = [] } = useApplications();
-  const lastSummary = applications.find(
-    ({ cardId, status }) => cardId === card.id && status !== 'draft',
-  );
+  const filedSummaries = applications.filter(({ status }) => status !== 'draft');
+  const lastSummary = filedSummaries.find(({ cardId }) => cardId === card.id) ?? filedSummaries[0];
 
   /** When the last application cannot be fetched, as when offline, the card alone prefills. */
   async function buildFormData() {
     const lastApplication = lastSummary && (await getApplication(lastSummary.id).catch(() => null));
-    if (!lastApplication) return prefillFromCard(card, formatPhone(phone));
+    if (lastApplication?.cardId !== card.id) {
+      return prefillFromCard(card, formatPhone(phone), lastApplication?.formData);
+    }
 
     showToast(t('applications.start.prefilled'));
     return prefillFromApplication(card, lastApplication.formData);

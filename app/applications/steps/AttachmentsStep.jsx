@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Field, FormField } from '@/components';
 import { useToday } from '@/hooks/useToday';
 import { AttachmentSection } from '../attachments/AttachmentSection';
+import { IdentityCheckNotice } from '../attachments/IdentityCheckNotice';
 import { useStepContext } from '../form/StepContext';
 
 /** Returns the key under `applications.documents` that names the document to attach as `kind`. */
@@ -39,6 +40,12 @@ export function AttachmentsStep() {
 
   return (
     <>
+      <FormField
+        control={control}
+        name="attachments.unconfirmed"
+        as={IdentityCheckNotice}
+        draft={draft}
+      />
       {sections}
       <FormField control={control} name="attachments.refused" as={Field} />
     </>

@@ -19,6 +19,7 @@ import { useToast } from '@/contexts/ToastContext';
 import { useDomainForm } from '@/hooks/useDomainForm';
 import { useToday } from '@/hooks/useToday';
 import { formatDateInput } from '@/locales/format';
+import { GradeExpiryField } from '../../cards/GradeExpiryField';
 import { useFollowUp, useRecordDecision } from './useFollowUp';
 
 function DecisionFields({ control }) {
@@ -49,14 +50,7 @@ function DecisionFields({ control }) {
               label={t('followUp.decision.grade')}
               options={GRANTABLE_GRADES.map((value) => ({ value, label: t(`grades.${value}`) }))}
             />
-            <FormField
-              control={control}
-              name="gradeExpiry"
-              as={DateField}
-              label={t('cards.gradeExpiry')}
-              hint={t('cards.gradeExpiryHint')}
-              placeholder={t('common.example', { value: '20290310' })}
-            />
+            <GradeExpiryField control={control} />
           </>
         )}
         <FormField

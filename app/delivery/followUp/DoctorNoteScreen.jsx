@@ -1,8 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Heading, Screen } from '@/components';
+import { useSession } from '@/contexts/SessionContext';
+import { useToast } from '@/contexts/ToastContext';
 import { createPacket } from '@/services/packetService';
 import { AttachmentSection } from '../../applications/attachments/AttachmentSection';
+import { assertFilesUploaded } from '../../applications/attachments/uploadQueue';
 import { useFlushUploads } from '../../applications/attachments/useFlushUploads';
 import { PacketActions } from '../../applications/packet/PacketActions';
 import { BranchCard } from '../BranchCard';
@@ -12,7 +15,15 @@ const STEP_COUNT = 2;
 
 function NoteReview({ applicationId, packet, onBack, onSent }) {
   const { t } = useTranslation();
+  const { showError } = useToast();
   const send = useSendApplication();
+
+  // Next, on the first step, renders a new packet.
+  function handleError(error) {
+    if (error.code !== 'packet_outdated') return;
+    showError(error);
+    onBack();
+  }
 
   return (
     <Screen
@@ -27,7 +38,10 @@ function NoteReview({ applicationId, packet, onBack, onSent }) {
             label={t('followUp.doctorNote.send')}
             isLoading={send.isPending}
             onPress={() =>
-              send.mutate({ applicationId, packetId: packet.id }, { onSuccess: onSent })
+              send.mutate(
+                { applicationId, packetId: packet.id },
+                { onSuccess: onSent, onError: handleError },
+              )
             }
           />
         </>
@@ -48,10 +62,12 @@ function NoteReview({ applicationId, packet, onBack, onSent }) {
 export function DoctorNoteScreen({ navigation, route }) {
   const { applicationId } = route.params;
   const { t } = useTranslation();
+  const session = useSession();
   const flushUploads = useFlushUploads();
   const review = useMutation({
     async mutationFn() {
       await flushUploads();
+      assertFilesUploaded(session, applicationId);
       return createPacket(applicationId);
     },
   });

@@ -40,7 +40,7 @@ export function ReceiptSheet({ delivery, followUp: { isReceiptConfirmed }, onClo
       <Button
         variant="secondary"
         icon="call"
-        label={t('followUp.receipt.call', { phone: INSURER_PHONE })}
+        label={t('applications.call', { phone: INSURER_PHONE })}
         onPress={() => callPhone(INSURER_PHONE)}
       />
     </Sheet>

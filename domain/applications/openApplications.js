@@ -1,0 +1,24 @@
+import { countDaysBetween, getSeoulDate } from '../dates.js';
+import { getFormTitle } from './applicationTypes.js';
+
+// The insurer decides within 60 days. Without this limit, a result that the family never recorded
+// would hide the next renewal.
+const MAX_UNDECIDED_DAYS = 180;
+
+/** True until the result is recorded, or `MAX_UNDECIDED_DAYS` have passed since the delivery. */
+export function isApplicationOpen({ status, decision, finishedAt }, today) {
+  if (decision) return false;
+  return (
+    status !== 'sent' || countDaysBetween(getSeoulDate(finishedAt), today) <= MAX_UNDECIDED_DAYS
+  );
+}
+
+/** Returns another open application with the card and form title of `application`, or null. */
+export function findDuplicateApplication(applications, application, today) {
+  const isDuplicate = (other) =>
+    other.id !== application.id &&
+    other.cardId === application.cardId &&
+    getFormTitle(other) === getFormTitle(application) &&
+    isApplicationOpen(other, today);
+  return applications.find(isDuplicate) ?? null;
+}
