@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BranchNumberEditorScreen } from '@/app/delivery/operator/BranchNumberEditorScreen';
 import { BranchNumbersScreen } from '@/app/delivery/operator/BranchNumbersScreen';
 import { FaxesScreen } from '@/app/delivery/operator/FaxesScreen';
+import { queryClient } from '@/services/queryClient';
 import { buildAccount } from '../support/fixtures';
 import { buildList } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
@@ -19,7 +20,7 @@ const seoulRoute = buildBranchRoute({
   branchName: '종로지사',
 });
 
-function renderAsOperator(component) {
+function renderAsOperator(component, handlers) {
   return renderScreen(component, {
     account: buildAccount({ role: 'operator' }),
     params: { regionCode: '52111' },
@@ -27,6 +28,7 @@ function renderAsOperator(component) {
       'GET /faxes': buildList([erasedFax]),
       'GET /branch-routes': buildList([buildBranchRoute(), seoulRoute]),
       'PUT /branch-routes/52111': buildBranchRoute({ isConfirmed: true }),
+      ...handlers,
     },
   });
 }
@@ -38,6 +40,26 @@ test('explains why an erased fax has no retry', async () => {
 
   expect(screen.getByText(/can't be sent again/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Send again' })).toBeNull();
+});
+
+test("updates the open sheet when the fax's status changes", async () => {
+  const { api, user } = await renderAsOperator(FaxesScreen);
+  await user.press(await screen.findByText('전주남부지사'));
+  const attempt = { status: 'delivered', startedAt: erasedFax.updatedAt, faxNumber: '0632791720' };
+  api.handlers['GET /faxes'] = buildList([buildDelivery({ attemptHistory: [attempt] })]);
+
+  await act(() => queryClient.invalidateQueries({ queryKey: ['faxes'] }));
+
+  expect(await screen.findByText('#1 · Jan 9, 2:14 PM')).toBeOnTheScreen();
+});
+
+test('shows the corrected number that a retry dials', async () => {
+  const failedFax = { ...erasedFax, isRetryable: true, faxNumber: '0630000000' };
+  const { user } = await renderAsOperator(FaxesScreen, { 'GET /faxes': buildList([failedFax]) });
+
+  await user.press(await screen.findByText('전주남부지사'));
+
+  expect(await screen.findByText('063-279-1720')).toBeOnTheScreen();
 });
 
 test('finds a district by several words in decomposed Hangul', async () => {

@@ -18,7 +18,7 @@ import { useDomainForm } from '@/hooks/useDomainForm';
 import { formatDateTime } from '@/locales/format';
 import { RouteBadges } from './RouteBadges';
 import { RouteSourceCard } from './RouteSourceCard';
-import { useBranchRoutes, useConfirmBranchRoute } from './useBranchRoutes';
+import { useBranchRoute, useConfirmBranchRoute } from './useBranchRoutes';
 
 function BranchNumberForm({ branchRoute, onSaved }) {
   const { regionCode, districtName, branchName, faxNumber, confirmedAt, source } = branchRoute;
@@ -97,9 +97,7 @@ function BranchNumberForm({ branchRoute, onSaved }) {
 
 export function BranchNumberEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const routeQuery = useBranchRoutes(
-    (routes) => routes.find(({ regionCode }) => regionCode === route.params.regionCode) ?? null,
-  );
+  const routeQuery = useBranchRoute(route.params.regionCode);
 
   if (routeQuery.data) {
     return <BranchNumberForm branchRoute={routeQuery.data} onSaved={navigation.goBack} />;

@@ -9,6 +9,7 @@ import { formatDateTime } from '@/locales/format';
 import { retryFax } from '@/services/deliveryService';
 import { queryClient } from '@/services/queryClient';
 import { describeDeliveryState, getDocumentName } from '../deliveryText';
+import { useBranchRoute } from './useBranchRoutes';
 
 const TONES_BY_ATTEMPT_STATUS = { pending: 'blue', delivered: 'green', cancelled: 'gray' };
 
@@ -37,6 +38,8 @@ export function FaxSheet({ fax, onClose }) {
   const navigation = useNavigation();
   const { showToast } = useToast();
   const { tone, label } = describeDeliveryState(fax, t);
+  const { data: route } = useBranchRoute(fax.regionCode);
+  const hasNewNumber = fax.isRetryable && route && route.faxNumber !== fax.faxNumber;
   const retry = useMutation({
     mutationFn: () => retryFax(fax.applicationId),
     async onSuccess() {
@@ -82,6 +85,13 @@ export function FaxSheet({ fax, onClose }) {
           })}
         />
         <DetailRow label={t('delivery.fields.faxNumber')} value={formatPhone(fax.faxNumber)} />
+        {hasNewNumber && (
+          <DetailRow
+            label={t('faxes.retryNumber')}
+            value={formatPhone(route.faxNumber)}
+            color="purple"
+          />
+        )}
         {fax.confirmationDeadline && (
           <DetailRow label={t('faxes.deadline')} value={formatDateTime(fax.confirmationDeadline)} />
         )}

@@ -14,7 +14,6 @@ const POLL_INTERVAL_MS = 10_000;
 function FaxListItem({ fax, onPress }) {
   const { t } = useTranslation();
   const { icon, tone, label } = describeDeliveryState(fax, t);
-  const description = [getDocumentName(fax, t), t('faxes.attemptCount', { count: fax.attempts })];
 
   return (
     <Card spacing="rows">
@@ -22,14 +21,16 @@ function FaxListItem({ fax, onPress }) {
         icon={icon}
         tone={tone}
         title={fax.insurerBranch}
-        description={description.join(' · ')}
+        description={`${getDocumentName(fax, t)}\n${formatDateTime(fax.updatedAt)}`}
         onPress={onPress}
       >
         <View className="flex-row flex-wrap items-center gap-2 pt-1">
           <Badge tone={tone} label={label} />
-          <Text variant="caption" color="gray">
-            {formatDateTime(fax.updatedAt)}
-          </Text>
+          {fax.attempts > 0 && (
+            <Text variant="caption" color="gray">
+              {t('faxes.attemptCount', { count: fax.attempts })}
+            </Text>
+          )}
         </View>
       </ListRow>
     </Card>
@@ -39,12 +40,16 @@ function FaxListItem({ fax, onPress }) {
 export function FaxesScreen({ navigation }) {
   const { t } = useTranslation();
   const [status, setStatus] = useState(null);
-  const [selectedFax, setSelectedFax] = useState(null);
+  const [pressedFax, setPressedFax] = useState(null);
   const faxesQuery = usePagedQuery({
     queryKey: ['faxes', status],
     fetchPage: (cursor) => listFaxes({ status, cursor }),
     refetchInterval: POLL_INTERVAL_MS,
   });
+  // The sheet follows the polled list, and stays open if its fax leaves the filter.
+  const selectedFax =
+    faxesQuery.data?.find(({ applicationId }) => applicationId === pressedFax?.applicationId) ??
+    pressedFax;
   const filterOptions = STATUS_FILTERS.map((value) => ({
     value,
     label: value ? t(`faxes.filters.${value}`) : t('common.all'),
@@ -67,7 +72,7 @@ export function FaxesScreen({ navigation }) {
             onChange={setStatus}
           />
         }
-        renderItem={(fax) => <FaxListItem fax={fax} onPress={() => setSelectedFax(fax)} />}
+        renderItem={(fax) => <FaxListItem fax={fax} onPress={() => setPressedFax(fax)} />}
         emptyState={
           <EmptyState
             title={t(status ? 'faxes.emptyFilterTitle' : 'faxes.emptyTitle')}
@@ -76,7 +81,7 @@ export function FaxesScreen({ navigation }) {
           />
         }
       />
-      {selectedFax && <FaxSheet fax={selectedFax} onClose={() => setSelectedFax(null)} />}
+      {selectedFax && <FaxSheet fax={selectedFax} onClose={() => setPressedFax(null)} />}
     </>
   );
 }

@@ -11,6 +11,13 @@ export function useBranchRoutes(selectRoutes) {
   });
 }
 
+/** `data` is null if there is no such district. */
+export function useBranchRoute(regionCode) {
+  return useBranchRoutes(
+    (routes) => routes.find((route) => route.regionCode === regionCode) ?? null,
+  );
+}
+
 export function useConfirmBranchRoute(regionCode) {
   return useMutation({
     mutationFn: (fields) => confirmBranchRoute(regionCode, fields),
