@@ -1,7 +1,10 @@
+import { eraseResidentNumbers } from '@naranhi/domain';
 import { expect, test } from '@playwright/test';
+import { API_URL } from '../support/addresses.js';
 import { createCard, createUser } from '../support/api.js';
 import {
   getButton,
+  getInput,
   getText,
   navigateTo,
   openApp,
@@ -11,6 +14,7 @@ import {
 } from '../support/app.js';
 import * as form from '../support/applicationForm.js';
 import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { createSentApplication, openStatus } from '../support/delivery.js';
 
 const GRADE_CHANGE = { type: 'change', changeType: 'grade' };
 const CARDS_BY_START_STATE = {
@@ -102,6 +106,42 @@ test('application review and errors', async ({ page }) => {
   await captureScreen(page, 'applications/invalid-guardian');
   await tapButton(page, 'Back');
   await captureScreen(page, 'applications/review-invalid');
+});
+
+test('application with a changed filer', async ({ page }) => {
+  await form.openCompleteDraft(page);
+  await getButton(page, form.PREVIEW_BUTTON_NAME).waitFor();
+
+  await tapButton(page, /^Agent/);
+  await getInput(page, 'Full name').fill('이지은');
+  await tapButton(page, 'Review');
+  await getButton(page, "It's 이지은's ID").waitFor();
+  await captureScreen(page, 'applications/identity-check');
+});
+
+test('erased draft and form states', async ({ page }) => {
+  const user = await createUser();
+  const { id } = await form.saveDraft(user, await createCard(user), { signatures: {} });
+  const draft = await form.getNewestApplication(user);
+  // Erasure takes 90 days, so the response is overridden.
+  const json = {
+    ...draft,
+    formData: eraseResidentNumbers(draft.formData),
+    erasedAt: draft.updatedAt,
+  };
+  await page.route(`${API_URL}/applications/${id}`, (route) => route.fulfill({ json }));
+  await openApp(page, user);
+  await tapButton(page, 'Continue draft');
+
+  await getText(page, 'we erased the resident numbers').waitFor();
+  await captureScreen(page, 'applications/erased');
+  await captureQueryStates(page, 'applications/form');
+});
+
+test('application record states', async ({ page }) => {
+  await openStatus(page, await createSentApplication());
+  await tapButton(page, 'View the application');
+  await captureQueryStates(page, 'applications/record');
 });
 
 test('application history and record', async ({ page }) => {

@@ -1,7 +1,7 @@
-import { addDays, getSeoulDate } from '@naranhi/domain';
 import { test } from '@playwright/test';
 import { createCard, createUser } from '../support/api.js';
 import { getButton, getInput, openApp, tapButton } from '../support/app.js';
+import { buildGrade, saveDraft } from '../support/applicationForm.js';
 import { captureQueryStates, captureScreen } from '../support/capture.js';
 
 test('home without cards', async ({ page }) => {
@@ -30,7 +30,7 @@ test('card editor', async ({ page }) => {
 
 test('home and card detail', async ({ page }) => {
   const user = await createUser();
-  await createCard(user, { grade: '3', gradeExpiry: addDays(getSeoulDate(Date.now()), 60) });
+  await createCard(user, buildGrade(60));
   await openApp(page, user);
   await getButton(page, 'Renew').waitFor();
   await captureScreen(page, 'cards/home');
@@ -38,4 +38,13 @@ test('home and card detail', async ({ page }) => {
   await tapButton(page, "Open 김순자's card");
   await captureScreen(page, 'cards/detail');
   await captureQueryStates(page, 'cards/detail');
+});
+
+test('home with two cards', async ({ page }) => {
+  const user = await createUser();
+  await saveDraft(user, await createCard(user, buildGrade(60)), { type: 'renewal' });
+  await createCard(user, { name: '박영호', sex: 'male', relation: 'father' });
+  await openApp(page, user);
+  await getButton(page, 'Continue draft').waitFor();
+  await captureScreen(page, 'cards/home-two-cards');
 });
