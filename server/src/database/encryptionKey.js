@@ -4,7 +4,7 @@ import { ConfigError } from '../environment.js';
 /** Records the key's fingerprint on the first start, and refuses any other key afterwards. */
 export async function verifyEncryptionKey(database, encryptionKey) {
   const fingerprint = createCipher(encryptionKey).hashText('fingerprint');
-  await database.query(
+  await database.execute(
     'INSERT INTO encryption_key (fingerprint) VALUES ($1) ON CONFLICT DO NOTHING',
     [fingerprint],
   );

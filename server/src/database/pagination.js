@@ -39,8 +39,8 @@ function parseJson(text) {
   }
 }
 
-/** For lists ordered by `created_at DESC, id DESC`. */
-export const newestFirstPagination = definePagination({
+/** For lists ordered by `created_at` and `id`, in either direction. */
+export const createdAtPagination = definePagination({
   createdAt: timestampSchema,
   id: uuidSchema,
 });

@@ -27,19 +27,24 @@ function convertRows({ fields, rows }) {
 
 /** Wraps a pool or a client so that result rows have camelCase keys. */
 function createQueryable(connection) {
-  /** Planned on every call, because the best plan for a list depends on its filter values. */
-  async function query(sql, values) {
-    const result = await connection.query({ text: sql, values, rowMode: 'array' });
-    return { rows: result.rows ? convertRows(result) : [], rowCount: result.rowCount };
+  /** Prepared once per connection, so `sql` must come from a bounded set. */
+  function runStatement(sql, values) {
+    return connection.query({ name: getStatementName(sql), text: sql, values, rowMode: 'array' });
   }
 
-  /** Returns the first row, or null. Prepared once per connection, so `sql` must be constant. */
-  async function queryRow(sql, values) {
-    const statement = { name: getStatementName(sql), text: sql, values, rowMode: 'array' };
-    return convertRows(await connection.query(statement))[0] ?? null;
-  }
+  return {
+    queryRows: async (sql, values) => convertRows(await runStatement(sql, values)),
+    /** Returns the first row, or null. */
+    queryRow: async (sql, values) => convertRows(await runStatement(sql, values))[0] ?? null,
+    /** Returns the number of rows that `sql` changed or selected. */
+    execute: async (sql, values) => (await runStatement(sql, values)).rowCount,
 
-  return { query, queryRow };
+    /** Planned on every call: for one-off SQL, and where the best plan depends on `values`. */
+    async query(sql, values) {
+      const result = await connection.query({ text: sql, values, rowMode: 'array' });
+      return { rows: result.rows ? convertRows(result) : [], rowCount: result.rowCount };
+    },
+  };
 }
 
 export function createDatabase({ databaseUrl }, logger) {
@@ -57,12 +62,13 @@ export function createDatabase({ databaseUrl }, logger) {
       await client.query('BEGIN');
       const result = await callback(createQueryable(client));
       await client.query('COMMIT');
+      client.release();
       return result;
     } catch (error) {
       await client.query('ROLLBACK').catch(logConnectionError);
+      // A migration can invalidate a prepared statement, so its connection must not be reused.
+      client.release(error instanceof pg.DatabaseError);
       throw error;
-    } finally {
-      client.release();
     }
   }
 

@@ -4,7 +4,7 @@
  */
 export async function enqueueJob(transaction, taskName, payload, options = {}) {
   const { delayMs = 0, jobKey = null, maxAttempts = 25 } = options;
-  await transaction.query(
+  await transaction.execute(
     `SELECT FROM graphile_worker.add_job(
        $1, $2::json, run_at => now() + $3::float8 * interval '1 millisecond',
        job_key => $4, max_attempts => $5)`,

@@ -85,6 +85,8 @@ const FILTER_CASES = [
     included: { name: '늘봄노인복지센터' },
     excluded: [{ name: '늘봄노인복지관' }],
   },
+  { filters: { name: '사랑사랑' }, included: { name: '사랑사랑' }, excluded: [{ name: '사랑사' }] },
+  { filters: { name: "a'b\\&!(" }, included: { name: "A'B\\&!(주)" }, excluded: [{ name: 'ab' }] },
   { filters: { partnerOnly: false }, included: {}, excluded: [{ isHidden: true }] },
 ];
 

@@ -8,13 +8,12 @@ import {
 import { migrateDatabase } from '../../src/database/migrate.js';
 import { createDatabase } from '../../src/database/pool.js';
 
-/** Creates a migrated database with a random name, on the server that DATABASE_URL names. */
-export async function createTemporaryDatabase(logger) {
+/** Creates a database with a random name, on the server that DATABASE_URL names. */
+export async function createEmptyDatabase(logger) {
   const databaseName = `naranhi_test_${randomBytes(6).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(readDevConfig().databaseUrl, databaseName);
   await createDatabaseIfMissing(databaseUrl);
   const database = createDatabase({ databaseUrl }, logger);
-  await migrateDatabase(database, logger);
 
   async function removeDatabase() {
     await database.close();
@@ -22,6 +21,13 @@ export async function createTemporaryDatabase(logger) {
   }
 
   return { database, databaseUrl, removeDatabase };
+}
+
+/** Like `createEmptyDatabase`, with every migration applied. */
+export async function createTemporaryDatabase(logger) {
+  const temporaryDatabase = await createEmptyDatabase(logger);
+  await migrateDatabase(temporaryDatabase.database, logger);
+  return temporaryDatabase;
 }
 
 /** Returns every row of every table as text, with `bytea` values decoded as UTF-8. */

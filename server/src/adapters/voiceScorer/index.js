@@ -1,11 +1,11 @@
 import { Piscina } from 'piscina';
 import { ApiError } from '../../errors.js';
 import { assertFfmpegAvailable } from './decoder.js';
+import { scoreAudio } from './scoreAudio.js';
 import { removeLeftoverFiles } from './temporaryFile.js';
 
-// At about a second a task, a full queue drains before the app's 15 s timeout.
-const MAX_TASKS_PER_WORKER = 10;
-const WORKER_IDLE_TIMEOUT_MS = 600_000;
+// The longest check takes a worker about 1.5 s, so a full queue drains within the app's timeout.
+const MAX_CHECKS_PER_WORKER = 10;
 
 /** Rejects with an FfmpegUnavailableError if `config.ffmpegPath` does not run. */
 export async function createVoiceScorer({ config, logger }) {
@@ -16,12 +16,13 @@ export async function createVoiceScorer({ config, logger }) {
   const pool = new Piscina({
     filename: new URL('worker.js', import.meta.url).href,
     workerData: { ffmpegPath },
-    minThreads: 1,
+    name: 'decodeParts',
+    minThreads: voiceWorkerCount,
     maxThreads: voiceWorkerCount,
-    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
   });
   pool.on('error', (error) => logger.error({ err: error }, 'Voice scoring worker failed'));
-  let taskCount = 0;
+  const runTask = (name, input) => pool.run(input, { name });
+  let checkCount = 0;
 
   return {
     /**
@@ -29,14 +30,14 @@ export async function createVoiceScorer({ config, logger }) {
      * measurements, timeline, methodVersion }`, or to `{ failure: { code, part, reason } }`.
      */
     async score(audio) {
-      if (taskCount >= voiceWorkerCount * MAX_TASKS_PER_WORKER) {
+      if (checkCount >= voiceWorkerCount * MAX_CHECKS_PER_WORKER) {
         throw new ApiError(503, 'voice_scorer_busy', 'The voice scoring queue is full');
       }
-      taskCount += 1;
+      checkCount += 1;
       try {
-        return await pool.run(audio);
+        return await scoreAudio(audio, runTask);
       } finally {
-        taskCount -= 1;
+        checkCount -= 1;
       }
     },
     close: () => pool.close(),

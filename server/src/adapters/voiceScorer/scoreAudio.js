@@ -1,38 +1,10 @@
-import { estimateVoiceBand, READING_PASSAGES, VOICE_METHOD, VOICE_PARTS } from '@naranhi/domain';
-import { decodeAudio } from './decoder.js';
-import { SAMPLE_RATE } from './frames.js';
+import { estimateVoiceBand, READING_PASSAGES, VOICE_METHOD } from '@naranhi/domain';
 import { measureSpan } from './intervals.js';
-import { analyzePart, calculateDetectorGainDb } from './partAnalysis.js';
-import { DECODING_CHECKS, findFailure, SPEECH_CHECKS } from './qualityChecks.js';
-
-// Longer than any accepted part, so a part that is cut here fails as too_long.
-const MAX_DECODED_SECONDS = 60;
+import { findFailure, SPEECH_CHECKS } from './qualityChecks.js';
 
 const findPart = (parts, name) => parts.find((part) => part.name === name);
 const roundValue = (value) => Number(value.toFixed(3));
 const roundInterval = ({ start, end }) => ({ start: roundValue(start), end: roundValue(end) });
-
-function decodeParts(audio, ffmpegPath) {
-  return Promise.all(
-    VOICE_PARTS.filter((name) => audio[name]).map(async (name) => {
-      const samples = await decodeAudio(audio[name], {
-        ffmpegPath,
-        maxSeconds: MAX_DECODED_SECONDS,
-      });
-      return { name, samples, durationSeconds: samples.length / SAMPLE_RATE };
-    }),
-  );
-}
-
-/** Every part gets the description's gain, so the room is judged relative to the speaker. */
-async function analyzeParts(decodedParts, detectSpeech) {
-  const gainDb = calculateDetectorGainDb(findPart(decodedParts, 'descriptionAudio').samples);
-  const parts = [];
-  for (const { samples, ...part } of decodedParts) {
-    parts.push({ ...part, ...(await analyzePart(samples, { detectSpeech, gainDb })) });
-  }
-  return parts;
-}
 
 function buildResult(parts, language) {
   const description = findPart(parts, 'descriptionAudio');
@@ -57,12 +29,17 @@ function buildResult(parts, language) {
   };
 }
 
-export async function scoreAudio(audio, { ffmpegPath, detectSpeech }) {
-  const decodedParts = await decodeParts(audio, ffmpegPath);
-  const decodingFailure = findFailure(DECODING_CHECKS, decodedParts);
+/** `runTask(name, input)` runs an export of worker.js. The parts are analyzed in parallel. */
+export async function scoreAudio(audio, runTask) {
+  const { failure: decodingFailure, decodedParts, gainDb } = await runTask('decodeParts', audio);
   if (decodingFailure) return { failure: decodingFailure };
 
-  const parts = await analyzeParts(decodedParts, detectSpeech);
+  const parts = await Promise.all(
+    decodedParts.map(async ({ samples, ...part }) => ({
+      ...part,
+      ...(await runTask('analyzeSamples', { samples, gainDb })),
+    })),
+  );
   const failure = findFailure(SPEECH_CHECKS, parts, audio.language);
   return failure ? { failure } : buildResult(parts, audio.language);
 }

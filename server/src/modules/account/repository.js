@@ -19,9 +19,14 @@ export function findAccount(database, userId) {
   );
 }
 
+export async function listOperatorIds(database) {
+  const rows = await database.queryRows(`SELECT id FROM users WHERE role = 'operator' ORDER BY id`);
+  return rows.map(({ id }) => id);
+}
+
 /** Leaves each undefined property unchanged. */
 export async function updateUser(database, { userId, role, language, notifyOn }) {
-  await database.query(
+  await database.execute(
     `UPDATE users SET
        role = coalesce($2, role),
        language = coalesce($3, language),
@@ -32,12 +37,12 @@ export async function updateUser(database, { userId, role, language, notifyOn })
 }
 
 export async function deleteUser(database, userId) {
-  await database.query('DELETE FROM users WHERE id = $1', [userId]);
+  await database.execute('DELETE FROM users WHERE id = $1', [userId]);
 }
 
 /** `kind` is a key of CONSENT_VERSIONS. A repeated consent keeps its first `grantedAt`. */
 export async function recordConsent(database, { userId, kind, subjectId = null, grantedAt }) {
-  await database.query(
+  await database.execute(
     `INSERT INTO consents (user_id, kind, version, subject_id, granted_at)
      VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING`,
     [userId, kind, CONSENT_VERSIONS[kind], subjectId, grantedAt],

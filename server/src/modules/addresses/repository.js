@@ -3,11 +3,10 @@ const MAX_FRAGMENT_MATCH_COUNT = 30;
 
 export async function findRoadsByNames(database, compactNames) {
   if (compactNames.length === 0) return [];
-  const { rows } = await database.query(
+  return database.queryRows(
     `SELECT ${ROAD_COLUMNS} FROM roads WHERE compact_name = ANY($1) ORDER BY region_code`,
     [compactNames],
   );
-  return rows;
 }
 
 export async function findRoadsByFragment(database, { fragment, regionCodes }) {

@@ -4,13 +4,12 @@ const ALL_COLUMNS = `${SUMMARY_COLUMNS}, owner_id, parent_id, content_revision,
   encrypted_signatures, revoked_signature_hashes`;
 
 /** Excludes the doctor's notes that follow an application. */
-export async function listApplicationRows(database, ownerId) {
-  const { rows } = await database.query(
+export function listApplicationRows(database, ownerId) {
+  return database.queryRows(
     `SELECT ${SUMMARY_COLUMNS} FROM applications
      WHERE owner_id = $1 AND parent_id IS NULL ORDER BY created_at DESC, id DESC`,
     [ownerId],
   );
-  return rows;
 }
 
 export function findApplicationRow(database, { applicationId, ownerId }) {
@@ -25,15 +24,6 @@ export function lockApplicationRow(transaction, { applicationId, ownerId }) {
   return transaction.queryRow(
     `SELECT ${ALL_COLUMNS} FROM applications WHERE id = $1 AND owner_id = $2 FOR UPDATE`,
     [applicationId, ownerId],
-  );
-}
-
-/** Returns `{ grade }` or null, and blocks the card's deletion until `transaction` ends. */
-export function lockCard(transaction, { cardId, ownerId }) {
-  return transaction.queryRow(
-    `SELECT grade FROM family_cards
-     WHERE id = $1 AND owner_id = $2 AND deleted_at IS NULL FOR NO KEY UPDATE`,
-    [cardId, ownerId],
   );
 }
 
@@ -77,5 +67,5 @@ export function upsertDraft(database, draft) {
 }
 
 export async function deleteApplicationRow(database, applicationId) {
-  await database.query('DELETE FROM applications WHERE id = $1', [applicationId]);
+  await database.execute('DELETE FROM applications WHERE id = $1', [applicationId]);
 }

@@ -9,6 +9,7 @@ import {
 } from '@naranhi/domain';
 import { ApiError, assertValid, NotFoundError } from '../../errors.js';
 import { locateAddress } from '../addresses/service.js';
+import { lockCard } from '../cards/repository.js';
 import * as repository from './repository.js';
 import { assertEditable, decryptApplication } from './service.js';
 import { reconcileSignatures, validateNewSignatures } from './signatures.js';
@@ -92,7 +93,7 @@ export function saveDraft(dependencies, { applicationId, ownerId, fields }) {
   const { database, cipher, clock } = dependencies;
   return database.runTransaction(async (transaction) => {
     const transactionDependencies = { ...dependencies, database: transaction };
-    const card = await repository.lockCard(transaction, { cardId: fields.cardId, ownerId });
+    const card = await lockCard(transaction, { cardId: fields.cardId, ownerId });
     const storedDraft = await lockDraft(transactionDependencies, { applicationId, ownerId });
     if (!card) throw new NotFoundError('Card');
 

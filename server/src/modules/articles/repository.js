@@ -3,15 +3,14 @@ import { PAGE_SIZE } from '../../database/pagination.js';
 const LIST_COLUMNS = 'id, category, title, left(body, 300) AS opening, created_at, published_at';
 const CATEGORY_CONDITION = `(category = $1 OR ($1 IS NULL AND category <> 'case'))`;
 
-export async function listPublishedArticles(database, { category, after }) {
-  const { rows } = await database.query(
+export function listPublishedArticles(database, { category, after }) {
+  return database.queryRows(
     `SELECT ${LIST_COLUMNS} FROM articles
      WHERE ${CATEGORY_CONDITION} AND published_at IS NOT NULL
        AND ($2::timestamptz IS NULL OR (published_at, id) < ($2, $3))
-     ORDER BY published_at DESC, id DESC LIMIT $4`,
-    [category, after.publishedAt, after.id, PAGE_SIZE + 1],
+     ORDER BY published_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
+    [category, after.publishedAt, after.id],
   );
-  return rows;
 }
 
 export async function listAllArticles(database, { category, after }) {

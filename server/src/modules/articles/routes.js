@@ -1,12 +1,12 @@
 import { getArticleSummary } from '@naranhi/domain';
-import { definePagination, newestFirstPagination } from '../../database/pagination.js';
+import { definePagination, createdAtPagination } from '../../database/pagination.js';
 import { NotFoundError } from '../../errors.js';
+import { allowRoles } from '../../routeOptions.js';
 import { timestampSchema, uuidSchema } from '../../schemas.js';
 import { findArticle, listAllArticles, listPublishedArticles } from './repository.js';
 import * as schemas from './schemas.js';
 import { saveArticle } from './service.js';
 
-const operatorConfig = { roles: ['operator'] };
 const publicationPagination = definePagination({ publishedAt: timestampSchema, id: uuidSchema });
 
 export default async function registerArticleRoutes(app) {
@@ -29,8 +29,8 @@ export default async function registerArticleRoutes(app) {
 
   app.get(
     '/operator/articles',
-    { schema: schemas.listOperatorArticles, config: operatorConfig },
-    createListHandler(listAllArticles, newestFirstPagination),
+    allowRoles(['operator'], schemas.listOperatorArticles),
+    createListHandler(listAllArticles, createdAtPagination),
   );
 
   app.get('/articles/:id', { schema: schemas.getArticle }, async ({ params, user }) => {
@@ -44,7 +44,7 @@ export default async function registerArticleRoutes(app) {
 
   app.put(
     '/articles/:id',
-    { schema: schemas.saveArticle, config: operatorConfig },
+    allowRoles(['operator'], schemas.saveArticle),
     async ({ params, user, body }) =>
       saveArticle(app.dependencies, { articleId: params.id, operatorId: user.id, fields: body }),
   );

@@ -1,12 +1,11 @@
 const ATTACHMENT_COLUMNS = 'id, application_id, kind, mime_type, page_count';
 
-export async function listAttachments(database, applicationId) {
-  const { rows } = await database.query(
+export function listAttachments(database, applicationId) {
+  return database.queryRows(
     `SELECT ${ATTACHMENT_COLUMNS} FROM attachments
      WHERE application_id = $1 ORDER BY sequence_number`,
     [applicationId],
   );
-  return rows;
 }
 
 /** Returns null unless `attachmentId` belongs to an application of `ownerId`. */
@@ -27,14 +26,13 @@ export function findPage(database, { attachmentId, pageNumber }) {
 }
 
 /** Returns the pages of the attachments of `kinds`, in the order of `kinds` and then of upload. */
-export async function listPages(database, { applicationId, kinds }) {
-  const { rows } = await database.query(
+export function listPages(database, { applicationId, kinds }) {
+  return database.queryRows(
     `SELECT kind, encrypted_png FROM attachments JOIN attachment_pages ON attachment_id = id
      WHERE application_id = $1 AND kind = ANY($2)
      ORDER BY array_position($2, kind), sequence_number, page_number`,
     [applicationId, kinds],
   );
-  return rows;
 }
 
 /** Returns null if `attachment.id` exists. */
@@ -47,7 +45,7 @@ export async function insertAttachment(transaction, attachment) {
   );
   if (!row) return null;
 
-  await transaction.query(
+  await transaction.execute(
     `INSERT INTO attachment_pages (attachment_id, encrypted_png, page_number)
      SELECT $1, * FROM unnest($2::bytea[]) WITH ORDINALITY`,
     [id, encryptedPngs],
@@ -56,16 +54,16 @@ export async function insertAttachment(transaction, attachment) {
 }
 
 export async function deleteAttachment(transaction, attachmentId) {
-  await transaction.query('DELETE FROM attachments WHERE id = $1', [attachmentId]);
+  await transaction.execute('DELETE FROM attachments WHERE id = $1', [attachmentId]);
 }
 
 export async function deleteAllAttachments(transaction, applicationId) {
-  await transaction.query('DELETE FROM attachments WHERE application_id = $1', [applicationId]);
+  await transaction.execute('DELETE FROM attachments WHERE application_id = $1', [applicationId]);
 }
 
 /** Deletes the draft's packet, which holds the previous attachments, and restarts its retention. */
 export async function markDraftChanged(transaction, { applicationId, updatedAt }) {
-  await transaction.query(
+  await transaction.execute(
     `WITH packet AS (DELETE FROM packets WHERE application_id = $1)
      UPDATE applications
      SET content_revision = content_revision + 1, updated_at = $2, erased_at = NULL WHERE id = $1`,

@@ -1,10 +1,9 @@
+import { allowRoles } from '../../routeOptions.js';
 import { getApplicationKey } from '../applications/routes.js';
 import { buildImageResponse, forbidCaching } from './responses.js';
 import * as schemas from './schemas.js';
 import * as service from './service.js';
 import { readUpload } from './upload.js';
-
-const config = { roles: ['family'] };
 
 function getAttachmentKey(request) {
   return { attachmentId: request.params.id, ownerId: request.user.id };
@@ -16,7 +15,7 @@ export default async function registerAttachmentRoutes(app) {
 
   app.get(
     '/applications/:id/attachments',
-    { schema: schemas.listAttachments, config },
+    allowRoles(['family'], schemas.listAttachments),
     async (request) => ({
       items: await service.listAttachments(dependencies, getApplicationKey(request)),
       nextCursor: null,
@@ -27,7 +26,7 @@ export default async function registerAttachmentRoutes(app) {
     '/attachments/:id',
     {
       schema: schemas.saveAttachment,
-      config: { ...config, multipartBody: schemas.uploadBodySchema },
+      config: { roles: ['family'], multipartBody: schemas.uploadBodySchema },
     },
     async (request) => {
       const upload = await readUpload(request);
@@ -37,7 +36,7 @@ export default async function registerAttachmentRoutes(app) {
 
   app.delete(
     '/attachments/:id',
-    { schema: schemas.deleteAttachment, config },
+    allowRoles(['family'], schemas.deleteAttachment),
     async (request, reply) => {
       await service.deleteAttachment(dependencies, getAttachmentKey(request));
       return reply.code(204).send();
@@ -46,7 +45,7 @@ export default async function registerAttachmentRoutes(app) {
 
   app.get(
     '/attachments/:id/thumbnail',
-    { schema: schemas.getAttachmentThumbnail, config },
+    allowRoles(['family'], schemas.getAttachmentThumbnail),
     async (request) => {
       const jpeg = await service.getThumbnailJpeg(dependencies, getAttachmentKey(request));
       return buildImageResponse('image/jpeg', jpeg);
@@ -55,7 +54,7 @@ export default async function registerAttachmentRoutes(app) {
 
   app.get(
     '/attachments/:id/pages/:pageNumber',
-    { schema: schemas.getAttachmentPage, config },
+    allowRoles(['family'], schemas.getAttachmentPage),
     async (request) => {
       const pageKey = { ...getAttachmentKey(request), pageNumber: request.params.pageNumber };
       return buildImageResponse('image/png', await service.getPagePng(dependencies, pageKey));

@@ -1,5 +1,5 @@
 export async function replaceSignInCode(database, { phoneHash, codeHash, expiresAt }) {
-  await database.query(
+  await database.execute(
     `INSERT INTO sign_in_codes (phone_hash, code_hash, expires_at) VALUES ($1, $2, $3)
      ON CONFLICT (phone_hash) DO UPDATE SET code_hash = $2, expires_at = $3, attempt_count = 0`,
     [phoneHash, codeHash, expiresAt],
@@ -19,7 +19,7 @@ export async function incrementAttemptCount(database, { phoneHash, now }) {
 
 /** Returns true for the single caller that deleted the matching code. */
 export async function consumeSignInCode(database, { phoneHash, codeHash }) {
-  const { rowCount } = await database.query(
+  const rowCount = await database.execute(
     'DELETE FROM sign_in_codes WHERE phone_hash = $1 AND code_hash = $2',
     [phoneHash, codeHash],
   );
@@ -27,7 +27,7 @@ export async function consumeSignInCode(database, { phoneHash, codeHash }) {
 }
 
 export async function insertSession(database, { tokenHash, userId, expiresAt }) {
-  await database.query(
+  await database.execute(
     'INSERT INTO sessions (token_hash, user_id, expires_at) VALUES ($1, $2, $3)',
     [tokenHash, userId, expiresAt],
   );
@@ -43,7 +43,7 @@ export function findSessionUser(database, { tokenHash, now }) {
 }
 
 export async function deleteSession(database, sessionId) {
-  await database.query('DELETE FROM sessions WHERE id = $1', [sessionId]);
+  await database.execute('DELETE FROM sessions WHERE id = $1', [sessionId]);
 }
 
 export async function deleteExpiredCredentials(database, now) {

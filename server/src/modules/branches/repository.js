@@ -16,7 +16,7 @@ export async function findBranchRoute(database, regionCode) {
 }
 
 export async function listBranchRoutes(database) {
-  const { rows } = await database.query(SELECT_CONFIRMATIONS);
+  const rows = await database.queryRows(SELECT_CONFIRMATIONS);
   const confirmationsByRegionCode = new Map(rows.map((row) => [row.regionCode, row]));
   return [...bundledRoutesByRegionCode.values()].map((bundledRoute) => ({
     ...bundledRoute,
@@ -28,7 +28,7 @@ export async function upsertConfirmation(
   database,
   { regionCode, branchName, faxNumber, confirmedAt },
 ) {
-  await database.query(
+  await database.execute(
     `INSERT INTO branch_confirmations (region_code, branch_name, fax_number, confirmed_at)
      VALUES ($1, $2, $3, $4)
      ON CONFLICT (region_code) DO UPDATE SET branch_name = $2, fax_number = $3, confirmed_at = $4`,
@@ -38,7 +38,7 @@ export async function upsertConfirmation(
 
 /** Returns the number of queued applications by region code, for the unconfirmed districts. */
 export async function countWaitingApplications(database) {
-  const { rows } = await database.query(
+  const rows = await database.queryRows(
     `SELECT region_code, count(*) FROM deliveries
      WHERE due_at IS NOT NULL AND region_code NOT IN (SELECT region_code FROM branch_confirmations)
      GROUP BY region_code`,

@@ -1,3 +1,4 @@
+import { allowRoles } from '../../routeOptions.js';
 import * as schemas from './schemas.js';
 import { confirmBranchRoute, getBranchRoute, listBranchRoutes } from './service.js';
 
@@ -5,21 +6,20 @@ export default async function registerBranchRoutes(app) {
   const { dependencies } = app;
   const { database } = dependencies;
 
-  app.get(
-    '/branch-routes',
-    { schema: schemas.listBranchRoutes, config: { roles: ['operator'] } },
-    async () => ({ items: await listBranchRoutes(database), nextCursor: null }),
-  );
+  app.get('/branch-routes', allowRoles(['operator'], schemas.listBranchRoutes), async () => ({
+    items: await listBranchRoutes(database),
+    nextCursor: null,
+  }));
 
   app.get(
     '/branch-routes/:regionCode',
-    { schema: schemas.getBranchRoute, config: { roles: ['family'] } },
+    allowRoles(['family'], schemas.getBranchRoute),
     async (request) => getBranchRoute(database, request.params.regionCode),
   );
 
   app.put(
     '/branch-routes/:regionCode',
-    { schema: schemas.confirmBranchRoute, config: { roles: ['operator'] } },
+    allowRoles(['operator'], schemas.confirmBranchRoute),
     async (request) =>
       confirmBranchRoute(dependencies, {
         regionCode: request.params.regionCode,

@@ -1,13 +1,12 @@
 const CARD_COLUMNS = `id, owner_id, name, birth_date, sex, relation, address, region_code,
   neighborhood, lat, lng, grade, grade_expiry`;
 
-export async function listCards(database, ownerId) {
-  const { rows } = await database.query(
+export function listCards(database, ownerId) {
+  return database.queryRows(
     `SELECT ${CARD_COLUMNS} FROM family_cards
      WHERE owner_id = $1 AND deleted_at IS NULL ORDER BY created_at, id`,
     [ownerId],
   );
-  return rows;
 }
 
 /** Returns null if `cardId` is deleted or is not a card of `ownerId`. */
@@ -15,6 +14,15 @@ export function findCard(database, { cardId, ownerId }) {
   return database.queryRow(
     `SELECT ${CARD_COLUMNS} FROM family_cards
      WHERE id = $1 AND owner_id = $2 AND deleted_at IS NULL`,
+    [cardId, ownerId],
+  );
+}
+
+/** Returns `{ grade }` or null, and blocks the card's deletion until `transaction` ends. */
+export function lockCard(transaction, { cardId, ownerId }) {
+  return transaction.queryRow(
+    `SELECT grade FROM family_cards
+     WHERE id = $1 AND owner_id = $2 AND deleted_at IS NULL FOR NO KEY UPDATE`,
     [cardId, ownerId],
   );
 }
@@ -57,7 +65,7 @@ export function upsertCard(database, card) {
 }
 
 export async function updateCardGrade(database, { cardId, grade, gradeExpiry }) {
-  await database.query(
+  await database.execute(
     'UPDATE family_cards SET grade = $2, grade_expiry = $3 WHERE id = $1 AND deleted_at IS NULL',
     [cardId, grade, gradeExpiry],
   );
@@ -65,7 +73,7 @@ export async function updateCardGrade(database, { cardId, grade, gradeExpiry }) 
 
 /** Returns false if `cardId` is not a card of `ownerId`. Repeating it succeeds. */
 export async function markCardDeleted(database, { cardId, ownerId, deletedAt }) {
-  const { rowCount } = await database.query(
+  const rowCount = await database.execute(
     'UPDATE family_cards SET deleted_at = coalesce(deleted_at, $3) WHERE id = $1 AND owner_id = $2',
     [cardId, ownerId, deletedAt],
   );

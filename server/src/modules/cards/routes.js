@@ -1,8 +1,7 @@
+import { allowRoles } from '../../routeOptions.js';
 import { listCards } from './repository.js';
 import * as schemas from './schemas.js';
 import { deleteCard, getCard, saveCard } from './service.js';
-
-const config = { roles: ['family'] };
 
 function getCardKey(request) {
   return { cardId: request.params.id, ownerId: request.user.id };
@@ -12,20 +11,20 @@ export default async function registerCardRoutes(app) {
   const { dependencies } = app;
   const { database } = dependencies;
 
-  app.get('/cards', { schema: schemas.listCards, config }, async (request) => ({
+  app.get('/cards', allowRoles(['family'], schemas.listCards), async (request) => ({
     items: await listCards(database, request.user.id),
     nextCursor: null,
   }));
 
-  app.get('/cards/:id', { schema: schemas.getCard, config }, async (request) =>
+  app.get('/cards/:id', allowRoles(['family'], schemas.getCard), async (request) =>
     getCard(database, getCardKey(request)),
   );
 
-  app.put('/cards/:id', { schema: schemas.saveCard, config }, async (request) =>
+  app.put('/cards/:id', allowRoles(['family'], schemas.saveCard), async (request) =>
     saveCard(dependencies, { ...getCardKey(request), fields: request.body }),
   );
 
-  app.delete('/cards/:id', { schema: schemas.deleteCard, config }, async (request, reply) => {
+  app.delete('/cards/:id', allowRoles(['family'], schemas.deleteCard), async (request, reply) => {
     await deleteCard(dependencies, getCardKey(request));
     return reply.code(204).send();
   });

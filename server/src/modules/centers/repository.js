@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '../../database/pagination.js';
-import { buildConditions, buildNearestQuery } from './searchQuery.js';
+import { buildNameQuery, buildNearestQuery } from './searchQuery.js';
 
 const SUMMARY_COLUMNS = `id, name, types, address, region_code, neighborhood, lat, lng,
   is_location_exact, open_slots, rating, is_partner`;
@@ -14,25 +14,21 @@ export function findCenter(database, centerId) {
   );
 }
 
-export async function listNearestCenters(database, filters, cursor) {
+export function listNearestCenters(database, filters, cursor) {
   const centerCount = PAGE_SIZE + 1;
   const { sql, values } = buildNearestQuery(filters, {
     columns: SUMMARY_COLUMNS,
     centerCount,
     cursor,
   });
-  const { rows } = await database.query(
-    `${sql} ORDER BY chord_meters, id LIMIT ${centerCount}`,
-    values,
-  );
-  return rows;
+  return database.queryRows(`${sql} ORDER BY chord_meters, id LIMIT ${centerCount}`, values);
 }
 
 /** Groups the nearest `centerCount` centers by point. The count of each point is complete. */
-export async function listNearestPoints(database, filters, centerCount) {
+export function listNearestPoints(database, filters, centerCount) {
   const columns = 'lat, lng, region_code, neighborhood, is_partner';
   const { sql, values } = buildNearestQuery(filters, { columns, centerCount });
-  const { rows } = await database.query(
+  return database.queryRows(
     `SELECT lat, lng, chord_meters, min(region_code) AS region_code,
        mode() WITHIN GROUP (ORDER BY neighborhood) AS neighborhood,
        count(*) AS center_count, bool_or(is_partner) AS has_partner
@@ -40,21 +36,13 @@ export async function listNearestPoints(database, filters, centerCount) {
      GROUP BY chord_meters, lat, lng ORDER BY chord_meters`,
     values,
   );
-  return rows;
 }
 
 /** The shortest name is the closest match, so it is first. */
 export async function listCentersByName(database, filters, cursor) {
-  const { conditions, values, bindValue } = buildConditions(filters);
-  if (cursor.id) {
-    conditions.push(
-      `(length(name), id) > (${bindValue(cursor.nameLength)}, ${bindValue(cursor.id)})`,
-    );
-  }
+  const { sql, values } = buildNameQuery(filters, { columns: SUMMARY_COLUMNS, cursor });
   const { rows } = await database.query(
-    `SELECT ${SUMMARY_COLUMNS}, length(name) AS name_length
-     FROM centers WHERE ${conditions.join(' AND ')}
-     ORDER BY name_length, id LIMIT ${PAGE_SIZE + 1}`,
+    `${sql} ORDER BY name_length, id LIMIT ${PAGE_SIZE + 1}`,
     values,
   );
   return rows;

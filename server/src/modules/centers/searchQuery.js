@@ -1,7 +1,5 @@
 // The diameter of the sphere in the SQL function build_position.
 const EARTH_DIAMETER_METERS = 2 * 6_371_009;
-// The longest n-gram of the SQL function list_ngrams.
-const MAX_NGRAM_LENGTH = 4;
 
 /** The index measures the straight line through the sphere, which sorts like the surface distance. */
 export function convertChordToDistance(chordMeters) {
@@ -14,31 +12,34 @@ function convertDistanceToChord(distanceMeters) {
 }
 
 /**
- * Returns the SQL `conditions` of the filters other than the radius, and their `values`.
- * `bindValue` appends a value and returns its placeholder.
+ * Returns the SQL of the filters other than the radius, and their `values`. `searchQuery` is a
+ * tsquery for `search_vector`, or null. `bindValue` appends a value and returns its placeholder.
  */
-export function buildConditions({ partnerOnly, openSlotsOnly, type, minRating, name, regionCode }) {
+function buildFilters({ partnerOnly, openSlotsOnly, type, minRating, name, regionCode }) {
   const values = [];
   const bindValue = (value) => `$${values.push(value)}`;
 
   const words = (name?.match(/\S+/g) ?? []).map((word) => `fold_name(${bindValue(word)})`);
-  // A word contributes one n-gram. The planner would take several as independent, underestimate
-  // the matches of a common word, and sort them all instead of scanning by distance.
   const terms = [
-    ...words.map((word) => `left(${word}, ${MAX_NGRAM_LENGTH})`),
-    type && bindValue(type),
-    minRating && bindValue(`min:${minRating}`),
+    type,
+    minRating && `min:${minRating}`,
+    regionCode && `region:${regionCode}`,
+    partnerOnly && 'is:partner',
+    openSlotsOnly && 'is:open',
   ].filter(Boolean);
+  const termArrays = words.map((word) => `list_bigrams(${word})`);
+  if (terms.length > 0) termArrays.push(`${bindValue(terms)}::text[]`);
 
-  const conditions = [
-    'NOT is_hidden',
-    partnerOnly && 'is_partner',
-    openSlotsOnly && 'open_slots > 0',
-    regionCode && `region_code = ${bindValue(regionCode)}`,
-    terms.length > 0 && `search_terms @> ARRAY[${terms.join(', ')}]::text[]`,
-    ...words.map((word) => `strpos(folded_name, ${word}) <> 0`),
-  ].filter(Boolean);
-  return { conditions, values, bindValue };
+  return {
+    searchQuery: termArrays.length > 0 ? `build_search_query(${termArrays.join(' || ')})` : null,
+    // A name can have all of a word's bigrams without containing the word.
+    conditions: [
+      'NOT is_hidden',
+      ...words.map((word) => `strpos(folded_name, (SELECT ${word})) <> 0`),
+    ],
+    values,
+    bindValue,
+  };
 }
 
 /**
@@ -49,9 +50,12 @@ export function buildConditions({ partnerOnly, openSlotsOnly, type, minRating, n
  */
 export function buildNearestQuery(filters, { columns, centerCount, cursor }) {
   const { lat, lng, radiusKm } = filters;
-  const { conditions, values, bindValue } = buildConditions(filters);
-  const chord = `position <-> build_position(${bindValue(lat)}, ${bindValue(lng)})`;
+  const { searchQuery, conditions, values, bindValue } = buildFilters(filters);
+  const chord = `position <-> (SELECT build_position(${bindValue(lat)}, ${bindValue(lng)}))`;
   const maxChord = radiusKm === undefined ? Infinity : convertDistanceToChord(radiusKm * 1000);
+  // The subquery hides the terms from the planner, which would take them as independent,
+  // underestimate the matches of a common word, and sort them all instead of scanning by distance.
+  if (searchQuery) conditions.push(`search_vector @@ (SELECT ${searchQuery})`);
   if (cursor?.id) {
     conditions.push(`(${chord}, id) > (${bindValue(cursor.chordMeters)}, ${bindValue(cursor.id)})`);
   }
@@ -62,5 +66,20 @@ export function buildNearestQuery(filters, { columns, centerCount, cursor }) {
       ORDER BY chord_meters FETCH FIRST ${centerCount} ROWS WITH TIES
     ) AS nearest
     WHERE chord_meters <= ${bindValue(maxChord)}`;
+  return { sql, values };
+}
+
+/** Selects `columns` and `name_length` of every match of `filters.name` after `cursor`. */
+export function buildNameQuery(filters, { columns, cursor }) {
+  const { searchQuery, conditions, values, bindValue } = buildFilters(filters);
+  conditions.push(`search_vector @@ ${searchQuery}`);
+  if (cursor.id) {
+    conditions.push(
+      `(length(name), id) > (${bindValue(cursor.nameLength)}, ${bindValue(cursor.id)})`,
+    );
+  }
+
+  const sql = `
+    SELECT ${columns}, length(name) AS name_length FROM centers WHERE ${conditions.join(' AND ')}`;
   return { sql, values };
 }

@@ -23,18 +23,17 @@ export function findPendingAttempt(database, applicationId) {
 }
 
 /** Returns the attempts of all `applicationIds`, oldest first. */
-export async function listAttempts(database, applicationIds) {
-  const { rows } = await database.query(
+export function listAttempts(database, applicationIds) {
+  return database.queryRows(
     `SELECT ${ATTEMPT_COLUMNS} FROM fax_attempts WHERE application_id = ANY($1) ORDER BY id`,
     [applicationIds],
   );
-  return rows;
 }
 
 export async function updateAttemptFaxId(database, attemptId, faxId) {
-  await database.query('UPDATE fax_attempts SET fax_id = $2 WHERE id = $1', [attemptId, faxId]);
+  await database.execute('UPDATE fax_attempts SET fax_id = $2 WHERE id = $1', [attemptId, faxId]);
 }
 
 export async function updateAttemptStatus(database, attemptId, status) {
-  await database.query('UPDATE fax_attempts SET status = $2 WHERE id = $1', [attemptId, status]);
+  await database.execute('UPDATE fax_attempts SET status = $2 WHERE id = $1', [attemptId, status]);
 }

@@ -1,5 +1,6 @@
 import { getSeoulDate } from '@naranhi/domain';
-import { notifyUser } from '../notifications/service.js';
+import { deleteNotification } from '../notifications/repository.js';
+import { notifyOperators, notifyUser } from '../notifications/service.js';
 
 const APPLICATION_TYPES_BY_STATUS = { sent: 'applicationSent', failed: 'applicationFailed' };
 const DOCTOR_NOTE_TYPES_BY_STATUS = { sent: 'doctorNoteSent', failed: 'doctorNoteFailed' };
@@ -10,10 +11,7 @@ export async function notifyOwnerOfOutcome(transaction, delivery) {
   const typesByStatus = parentId ? DOCTOR_NOTE_TYPES_BY_STATUS : APPLICATION_TYPES_BY_STATUS;
   const deduplicationKey = `delivery:${applicationId}`;
 
-  await transaction.query(
-    'DELETE FROM notifications WHERE user_id = $1 AND deduplication_key = $2',
-    [ownerId, deduplicationKey],
-  );
+  await deleteNotification(transaction, { userId: ownerId, deduplicationKey });
   await notifyUser(transaction, {
     userId: ownerId,
     type: typesByStatus[status],
@@ -26,17 +24,11 @@ export async function notifyOwnerOfOutcome(transaction, delivery) {
 /** Notifies each operator at most once a day for one district. */
 export async function notifyOperatorsOfUnconfirmedRoute(transaction, route, createdAt) {
   const { regionCode, districtName } = route;
-  const { rows: operators } = await transaction.query(
-    "SELECT id FROM users WHERE role = 'operator' ORDER BY id",
-  );
-  for (const operator of operators) {
-    await notifyUser(transaction, {
-      userId: operator.id,
-      type: 'branchConfirmationNeeded',
-      targetId: regionCode,
-      params: { districtName },
-      deduplicationKey: `branch:${regionCode}:${getSeoulDate(createdAt)}`,
-      createdAt,
-    });
-  }
+  await notifyOperators(transaction, {
+    type: 'branchConfirmationNeeded',
+    targetId: regionCode,
+    params: { districtName },
+    deduplicationKey: `branch:${regionCode}:${getSeoulDate(createdAt)}`,
+    createdAt,
+  });
 }

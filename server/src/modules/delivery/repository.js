@@ -26,12 +26,12 @@ export function findDelivery(database, applicationId) {
  * what the previous lock holder committed.
  */
 export async function lockDelivery(transaction, applicationId) {
-  await transaction.query('SELECT FROM applications WHERE id = $1 FOR UPDATE', [applicationId]);
+  await transaction.execute('SELECT FROM applications WHERE id = $1 FOR UPDATE', [applicationId]);
   return findDelivery(transaction, applicationId);
 }
 
 export async function saveDelivery(transaction, delivery) {
-  await transaction.query(
+  await transaction.execute(
     `WITH application AS (
        UPDATE applications SET status = $12, finished_at = $13, updated_at = $14 WHERE id = $1)
      INSERT INTO deliveries (application_id, packet_id, page_count, region_code, branch_name,
@@ -60,7 +60,7 @@ export async function saveDelivery(transaction, delivery) {
 
 /** Deletes the packet too, so that a delayed repeat of the send request cannot queue it again. */
 export async function resetToDraft(transaction, { applicationId, updatedAt }) {
-  await transaction.query(
+  await transaction.execute(
     `WITH delivery AS (DELETE FROM deliveries WHERE application_id = $1),
        packet AS (DELETE FROM packets WHERE application_id = $1)
      UPDATE applications SET status = 'draft', finished_at = NULL, updated_at = $2

@@ -13,7 +13,7 @@ export function lockExpiredApplication(transaction, { draftCutoff, finishedCutof
 }
 
 export async function markErased(transaction, { applicationId, encryptedFormData, erasedAt }) {
-  await transaction.query(
+  await transaction.execute(
     `UPDATE applications SET encrypted_form_data = $2, encrypted_signatures = NULL, erased_at = $3,
        content_revision = content_revision + 1
      WHERE id = $1`,

@@ -34,7 +34,7 @@ export async function upsertEvent(
   database,
   { eventId, title, body, startsAt, endsAt, maxEntries, isPublished, now },
 ) {
-  const { rowCount } = await database.query(
+  const rowCount = await database.execute(
     `INSERT INTO events (id, title, body, starts_at, ends_at, max_entries, created_at, published_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, CASE WHEN $8 THEN $7::timestamptz END)
      ON CONFLICT (id) DO UPDATE SET title = $2, body = $3, starts_at = $4, ends_at = $5,
@@ -47,7 +47,7 @@ export async function upsertEvent(
 
 /** Returns false if the user already has an entry. */
 export async function insertEntry(database, { eventId, userId, createdAt }) {
-  const { rowCount } = await database.query(
+  const rowCount = await database.execute(
     `INSERT INTO event_entries (event_id, user_id, created_at) VALUES ($1, $2, $3)
      ON CONFLICT DO NOTHING`,
     [eventId, userId, createdAt],
@@ -57,7 +57,7 @@ export async function insertEntry(database, { eventId, userId, createdAt }) {
 
 /** Returns false if the event is full. */
 export async function incrementEntryCount(database, eventId) {
-  const { rowCount } = await database.query(
+  const rowCount = await database.execute(
     'UPDATE events SET entry_count = entry_count + 1 WHERE id = $1 AND entry_count < max_entries',
     [eventId],
   );
@@ -76,7 +76,7 @@ export async function listEntries(database, { eventId, after }) {
 }
 
 export async function deleteUserEntries(database, userId) {
-  await database.query(
+  await database.execute(
     `WITH deleted AS (DELETE FROM event_entries WHERE user_id = $1 RETURNING event_id)
      UPDATE events SET entry_count = entry_count - 1 WHERE id IN (SELECT event_id FROM deleted)`,
     [userId],

@@ -1,11 +1,11 @@
 import { SELECTABLE_ROLES } from '@naranhi/domain';
-import { newestFirstPagination } from '../../database/pagination.js';
+import { createdAtPagination } from '../../database/pagination.js';
+import { allowRoles } from '../../routeOptions.js';
 import { listEntries, listEvents } from './repository.js';
 import * as schemas from './schemas.js';
 import { getEvent, joinEvent, saveEvent } from './service.js';
 
-const operatorConfig = { roles: ['operator'] };
-const { buildPage, decodeCursor } = newestFirstPagination;
+const { buildPage, decodeCursor } = createdAtPagination;
 
 export default async function registerEventRoutes(app) {
   const { dependencies } = app;
@@ -24,20 +24,20 @@ export default async function registerEventRoutes(app) {
 
   app.put(
     '/events/:id',
-    { schema: schemas.saveEvent, config: operatorConfig },
+    allowRoles(['operator'], schemas.saveEvent),
     async ({ params, user, body }) =>
       saveEvent(dependencies, { eventId: params.id, user, fields: body }),
   );
 
   app.put(
     '/events/:id/entry',
-    { schema: schemas.joinEvent, config: { roles: SELECTABLE_ROLES } },
+    allowRoles(SELECTABLE_ROLES, schemas.joinEvent),
     async ({ params, user }) => joinEvent(dependencies, { eventId: params.id, user }),
   );
 
   app.get(
     '/events/:id/entries',
-    { schema: schemas.listEntries, config: operatorConfig },
+    allowRoles(['operator'], schemas.listEntries),
     async ({ params, query }) =>
       buildPage(
         await listEntries(database, { eventId: params.id, after: decodeCursor(query.cursor) }),

@@ -1,10 +1,7 @@
 const TABLE_COLUMNS = 'year, status, fees, edited_at';
 
-export async function listFeeTables(database) {
-  const { rows } = await database.query(
-    `SELECT ${TABLE_COLUMNS} FROM fee_tables ORDER BY year DESC`,
-  );
-  return rows;
+export function listFeeTables(database) {
+  return database.queryRows(`SELECT ${TABLE_COLUMNS} FROM fee_tables ORDER BY year DESC`);
 }
 
 export function findFeeTable(database, year) {
@@ -13,7 +10,7 @@ export function findFeeTable(database, year) {
 
 /** Leaves a table that an operator has edited unchanged. */
 export async function installBundledFeeTable(database, { year, status, fees }) {
-  await database.query(
+  await database.execute(
     `INSERT INTO fee_tables (year, status, fees) VALUES ($1, $2, $3)
      ON CONFLICT (year) DO UPDATE SET status = $2, fees = $3 WHERE fee_tables.edited_at IS NULL`,
     [year, status, fees],

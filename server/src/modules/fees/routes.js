@@ -1,8 +1,7 @@
+import { allowRoles } from '../../routeOptions.js';
 import { listFeeTables } from './repository.js';
 import * as schemas from './schemas.js';
 import { addFeeTable, updateFeeTable } from './service.js';
-
-const config = { roles: ['operator'] };
 
 export default async function registerFeeRoutes(app) {
   const { dependencies } = app;
@@ -12,13 +11,16 @@ export default async function registerFeeRoutes(app) {
     nextCursor: null,
   }));
 
-  app.put('/fee-tables/:year', { schema: schemas.addFeeTable, config }, async ({ params, user }) =>
-    addFeeTable(dependencies, { year: params.year, operatorId: user.id }),
+  app.put(
+    '/fee-tables/:year',
+    allowRoles(['operator'], schemas.addFeeTable),
+    async ({ params, user }) =>
+      addFeeTable(dependencies, { year: params.year, operatorId: user.id }),
   );
 
   app.patch(
     '/fee-tables/:year',
-    { schema: schemas.updateFeeTable, config },
+    allowRoles(['operator'], schemas.updateFeeTable),
     async ({ params, user, body }) =>
       updateFeeTable(dependencies, { year: params.year, operatorId: user.id, changes: body }),
   );

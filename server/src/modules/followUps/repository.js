@@ -13,7 +13,7 @@ export function getFollowUpRow(database, applicationId) {
 }
 
 export async function saveFollowUpRow(transaction, followUp) {
-  await transaction.query(
+  await transaction.execute(
     `WITH application AS (UPDATE applications SET decision = $10 WHERE id = $1)
      INSERT INTO follow_ups (application_id, is_receipt_confirmed, visit_date,
        is_doctor_note_filed_elsewhere, decision_date, grade, grade_expiry, previous_grade,
@@ -37,12 +37,11 @@ export async function saveFollowUpRow(transaction, followUp) {
   );
 }
 
-export async function listDoctorNotes(database, parentId) {
-  const { rows } = await database.query(
+export function listDoctorNotes(database, parentId) {
+  return database.queryRows(
     'SELECT id, status, finished_at FROM applications WHERE parent_id = $1 ORDER BY created_at',
     [parentId],
   );
-  return rows;
 }
 
 export function insertDoctorNote(database, { parentId, encryptedFormData, createdAt }) {

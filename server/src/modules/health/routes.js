@@ -9,7 +9,7 @@ export default async function registerHealthRoutes(app) {
 
   app.get('/health', { schema, config: { isPublic: true } }, async () => {
     try {
-      await app.dependencies.database.query('SELECT 1');
+      await app.dependencies.database.execute('SELECT 1');
     } catch {
       throw new ApiError(503, 'service_unavailable', 'The database is unreachable');
     }

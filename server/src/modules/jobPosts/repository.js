@@ -69,7 +69,7 @@ export function lockJobPost(transaction, { jobPostId, centerId }) {
 
 /** Changes nothing if `post.id` is closed or belongs to another center. */
 export async function upsertJobPost(database, post) {
-  await database.query(
+  await database.execute(
     `INSERT INTO job_posts (id, center_id, created_at, ${EDITABLE_COLUMNS})
      VALUES ($1, $2, $3, ${EDITABLE_PLACEHOLDERS})
      ON CONFLICT (id) DO UPDATE SET (${EDITABLE_COLUMNS}) = (${EDITABLE_PLACEHOLDERS})
@@ -80,7 +80,7 @@ export async function upsertJobPost(database, post) {
 
 /** Closes every open post of `centerId`, or only `jobPostId`. Returns the ids of those it closed. */
 export async function closeOpenJobPosts(database, { centerId, jobPostId }) {
-  const { rows } = await database.query(
+  const rows = await database.queryRows(
     `UPDATE job_posts SET status = 'closed'
      WHERE center_id = $1 AND ($2::uuid IS NULL OR id = $2) AND status = 'open' RETURNING id`,
     [centerId, jobPostId],

@@ -1,11 +1,11 @@
-import { newestFirstPagination } from '../../database/pagination.js';
+import { createdAtPagination } from '../../database/pagination.js';
 import { allowRoles } from '../../routeOptions.js';
 import { getPartnerCenterId } from '../partners/access.js';
 import { searchOpenJobPosts } from './repository.js';
 import * as schemas from './schemas.js';
 import { closeJobPost, getJobPost, listPartnerJobPosts, saveJobPost } from './service.js';
 
-const { buildPage, decodeCursor } = newestFirstPagination;
+const { buildPage, decodeCursor } = createdAtPagination;
 
 export default async function registerJobPostRoutes(app) {
   const { dependencies } = app;

@@ -33,13 +33,12 @@ export function findMatch(database, { matchId, ownerId, centerId, now }) {
 }
 
 /** Returns every open match of `ownerId`, followed by the most recent others. */
-export async function listFamilyMatches(database, { ownerId, now }) {
-  const { rows } = await database.query(
+export function listFamilyMatches(database, { ownerId, now }) {
+  return database.queryRows(
     `${SELECT_MATCHES} WHERE matches.owner_id = $2
      ORDER BY (status = 'accepted' OR ${IS_NEW}) DESC, matches.created_at DESC, matches.id LIMIT $3`,
     [now, ownerId, MAX_CARD_COUNT * MAX_OPEN_MATCHES_PER_CARD],
   );
-  return rows;
 }
 
 export async function listCenterMatches(database, { centerId, group, after, now }) {
@@ -70,6 +69,6 @@ export async function countOpenMatches(database, cardId) {
 }
 
 export async function hasMatch(database, matchId) {
-  const { rowCount } = await database.query('SELECT FROM matches WHERE id = $1', [matchId]);
+  const rowCount = await database.execute('SELECT FROM matches WHERE id = $1', [matchId]);
   return rowCount === 1;
 }

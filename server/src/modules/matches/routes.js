@@ -1,13 +1,10 @@
-import { definePagination } from '../../database/pagination.js';
+import { createdAtPagination } from '../../database/pagination.js';
 import { allowRoles } from '../../routeOptions.js';
-import { timestampSchema, uuidSchema } from '../../schemas.js';
 import { getPartnerCenterId } from '../partners/access.js';
 import { countNewMatches, listCenterMatches, listFamilyMatches } from './readRepository.js';
 import * as schemas from './schemas.js';
 import { cancelMatch, getMatch, requestMatch, respondToMatch } from './service.js';
 import { buildCenterView, buildFamilyView } from './views.js';
-
-const pagination = definePagination({ createdAt: timestampSchema, id: uuidSchema });
 
 export default async function registerMatchRoutes(app) {
   const { dependencies } = app;
@@ -56,10 +53,10 @@ export default async function registerMatchRoutes(app) {
   app.get('/partner/matches', allowRoles(['center'], schemas.listRequests), async (request) => {
     const { group, cursor } = request.query;
     const centerId = await getPartnerCenterId(database, request.user);
-    const after = pagination.decodeCursor(cursor);
+    const after = createdAtPagination.decodeCursor(cursor);
     const now = clock.now();
     const rows = await listCenterMatches(database, { centerId, group, after, now });
     const newCount = await countNewMatches(database, { centerId, now });
-    return { ...pagination.buildPage(rows.map(buildCenterView)), newCount };
+    return { ...createdAtPagination.buildPage(rows.map(buildCenterView)), newCount };
   });
 }

@@ -7,12 +7,13 @@ import {
 } from '@naranhi/domain';
 import { ApiError, assertValid, NotFoundError } from '../../errors.js';
 import { recordConsent } from '../account/repository.js';
+import { lockCard } from '../cards/repository.js';
 import { notifyCenter } from '../partners/access.js';
 import { lockPartnerCenter } from '../partners/centerRepository.js';
 import { cancelFamilyMatches, expireMatches, notifyMatchOwner } from './lifecycle.js';
 import { countOpenMatches, findMatch, hasMatch } from './readRepository.js';
 import { buildCenterView, buildFamilyView } from './views.js';
-import { insertMatch, lockCard, updateMatchResponse } from './writeRepository.js';
+import { insertMatch, updateMatchResponse } from './writeRepository.js';
 
 const NOTIFICATION_TYPES_BY_STATUS = { accepted: 'matchAccepted', declined: 'matchDeclined' };
 

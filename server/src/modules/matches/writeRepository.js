@@ -1,23 +1,13 @@
-/** Returns false unless `cardId` is a current card of `ownerId`. Blocks its deletion meanwhile. */
-export async function lockCard(transaction, { cardId, ownerId }) {
-  const { rowCount } = await transaction.query(
-    `SELECT FROM family_cards WHERE id = $1 AND owner_id = $2 AND deleted_at IS NULL
-     FOR NO KEY UPDATE`,
-    [cardId, ownerId],
-  );
-  return rowCount === 1;
-}
-
 /** Waits for the requests that `ownerId` is sending, and blocks new ones. */
 export async function lockOwnerCards(transaction, ownerId) {
-  await transaction.query('SELECT FROM family_cards WHERE owner_id = $1 FOR NO KEY UPDATE', [
+  await transaction.execute('SELECT FROM family_cards WHERE owner_id = $1 FOR NO KEY UPDATE', [
     ownerId,
   ]);
 }
 
 /** Returns false if `match.id` is in use, or the card has an open match with the center. */
 export async function insertMatch(database, match) {
-  const { rowCount } = await database.query(
+  const rowCount = await database.execute(
     `INSERT INTO matches
        (id, owner_id, card_id, center_id, service_type, preferred_days, note, created_at, expires_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT DO NOTHING`,
@@ -75,7 +65,7 @@ export async function expireOverdueMatches(database, { cardId, now }) {
 
 /** Applies to every match of `ownerId`, or only to those of `cardId`. */
 export async function anonymizeMatches(database, { ownerId, cardId }) {
-  await database.query(
+  await database.execute(
     `UPDATE matches SET owner_id = NULL, card_id = NULL, note = '', preferred_days = '{}'
      WHERE owner_id = $1 AND ($2::uuid IS NULL OR card_id = $2)`,
     [ownerId, cardId],

@@ -13,21 +13,20 @@ export function insertNotification(
   );
 }
 
-export async function listNotifications(database, { userId, after }) {
-  const { rows } = await database.query(
+export function listNotifications(database, { userId, after }) {
+  return database.queryRows(
     `SELECT id, type, target_id, params, created_at, read_at,
        (SELECT count(*) FROM notifications WHERE user_id = $1 AND read_at IS NULL) AS unread_count
      FROM notifications
      WHERE user_id = $1 AND ($2::timestamptz IS NULL OR (created_at, id) < ($2, $3))
-     ORDER BY created_at DESC, id DESC LIMIT $4`,
-    [userId, after.createdAt, after.id, PAGE_SIZE + 1],
+     ORDER BY created_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
+    [userId, after.createdAt, after.id],
   );
-  return rows;
 }
 
 /** Returns false if `notificationId` is not a notification of `userId`. */
 export async function markNotificationRead(database, { userId, notificationId, readAt }) {
-  const { rowCount } = await database.query(
+  const rowCount = await database.execute(
     'UPDATE notifications SET read_at = coalesce(read_at, $3) WHERE user_id = $1 AND id = $2',
     [userId, notificationId, readAt],
   );
@@ -35,8 +34,15 @@ export async function markNotificationRead(database, { userId, notificationId, r
 }
 
 export async function markAllNotificationsRead(database, { userId, readAt }) {
-  await database.query(
+  await database.execute(
     'UPDATE notifications SET read_at = $2 WHERE user_id = $1 AND read_at IS NULL',
     [userId, readAt],
+  );
+}
+
+export async function deleteNotification(database, { userId, deduplicationKey }) {
+  await database.execute(
+    'DELETE FROM notifications WHERE user_id = $1 AND deduplication_key = $2',
+    [userId, deduplicationKey],
   );
 }

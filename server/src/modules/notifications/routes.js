@@ -1,4 +1,4 @@
-import { newestFirstPagination } from '../../database/pagination.js';
+import { createdAtPagination } from '../../database/pagination.js';
 import { NotFoundError } from '../../errors.js';
 import * as repository from './repository.js';
 import * as schemas from './schemas.js';
@@ -8,10 +8,10 @@ export default async function registerNotificationRoutes(app) {
 
   app.get('/notifications', { schema: schemas.listNotifications }, async (request) => {
     const userId = request.user.id;
-    const after = newestFirstPagination.decodeCursor(request.query.cursor);
+    const after = createdAtPagination.decodeCursor(request.query.cursor);
     const rows = await repository.listNotifications(database, { userId, after });
     const unreadCount = rows[0]?.unreadCount ?? 0;
-    return { ...newestFirstPagination.buildPage(rows), unreadCount };
+    return { ...createdAtPagination.buildPage(rows), unreadCount };
   });
 
   app.put('/notifications/read', { schema: schemas.markAllRead }, async (request, reply) => {

@@ -1,3 +1,4 @@
+import { listOperatorIds } from '../account/repository.js';
 import { enqueuePushes } from '../push/service.js';
 import { insertNotification } from './repository.js';
 
@@ -10,4 +11,10 @@ export async function notifyUser(transaction, notification) {
   const insertedRow = await insertNotification(transaction, notification);
   if (!insertedRow) return;
   await enqueuePushes(transaction, { userId: notification.userId, notificationId: insertedRow.id });
+}
+
+export async function notifyOperators(transaction, notification) {
+  for (const userId of await listOperatorIds(transaction)) {
+    await notifyUser(transaction, { ...notification, userId });
+  }
 }

@@ -10,7 +10,7 @@ export function findOffer(database, { offerId, viewer }) {
 }
 
 export async function hasOffer(database, offerId) {
-  const { rowCount } = await database.query('SELECT FROM offers WHERE id = $1', [offerId]);
+  const rowCount = await database.execute('SELECT FROM offers WHERE id = $1', [offerId]);
   return rowCount === 1;
 }
 
@@ -34,18 +34,17 @@ export async function listOffers(database, { viewer, jobPostId, workerId, after 
   return rows;
 }
 
-export async function listSentAndAcceptedOffers(database, jobPostId) {
-  const { rows } = await database.query(
+export function listSentAndAcceptedOffers(database, jobPostId) {
+  return database.queryRows(
     `SELECT * FROM offers
      WHERE job_post_id = $1 AND status IN ('sent', 'accepted') AND worker_id IS NOT NULL FOR SHARE`,
     [jobPostId],
   );
-  return rows;
 }
 
 /** Returns a Map from each of `jobPostIds` to `{ sent, accepted }`. */
 export async function countOffersByJobPost(database, jobPostIds) {
-  const { rows } = await database.query(
+  const rows = await database.queryRows(
     `SELECT post_id, count(*) FILTER (WHERE status = 'sent') AS sent,
        count(*) FILTER (WHERE status = 'accepted') AS accepted
      FROM unnest($1::uuid[]) AS post_id LEFT JOIN offers ON job_post_id = post_id
@@ -73,19 +72,17 @@ export function updateSentOffer(database, { offerId, viewer, status }) {
   );
 }
 
-export async function withdrawSentOffers(database, jobPostIds) {
-  const { rows } = await database.query(
+export function withdrawSentOffers(database, jobPostIds) {
+  return database.queryRows(
     `UPDATE offers SET status = 'withdrawn'
      WHERE job_post_id = ANY ($1) AND status = 'sent' RETURNING *`,
     [jobPostIds],
   );
-  return rows;
 }
 
-export async function declineSentOffers(database, workerId) {
-  const { rows } = await database.query(
+export function declineSentOffers(database, workerId) {
+  return database.queryRows(
     `UPDATE offers SET status = 'declined' WHERE worker_id = $1 AND status = 'sent' RETURNING *`,
     [workerId],
   );
-  return rows;
 }

@@ -1,4 +1,4 @@
-import { newestFirstPagination } from '../../database/pagination.js';
+import { createdAtPagination } from '../../database/pagination.js';
 import { allowRoles } from '../../routeOptions.js';
 import { getPartnerCenterId } from '../partners/access.js';
 import { listOffers } from './repository.js';
@@ -22,9 +22,9 @@ export default async function registerOfferRoutes(app) {
 
   app.get('/offers', allowRoles(['center', 'worker'], schemas.listOffers), async (request) => {
     const viewer = await getViewer(request);
-    const after = newestFirstPagination.decodeCursor(request.query.cursor);
+    const after = createdAtPagination.decodeCursor(request.query.cursor);
     const offers = await listOffers(database, { ...request.query, viewer, after });
-    return newestFirstPagination.buildPage(await buildOfferViews(database, offers));
+    return createdAtPagination.buildPage(await buildOfferViews(database, offers));
   });
 
   app.get('/offers/:id', allowRoles(['center', 'worker'], schemas.getOffer), async (request) =>

@@ -3,7 +3,7 @@ export async function logOperatorAction(
   database,
   { operatorId, action, targetId, details = {}, createdAt },
 ) {
-  await database.query(
+  await database.execute(
     `INSERT INTO operator_actions (operator_id, action, target_id, details, created_at)
      VALUES ($1, $2, $3, $4, $5)`,
     [operatorId, action, targetId, details, createdAt],

@@ -10,7 +10,7 @@ export function findCurrentPacket(database, { id: applicationId, contentRevision
 }
 
 export async function deletePacket(transaction, applicationId) {
-  await transaction.query('DELETE FROM packets WHERE application_id = $1', [applicationId]);
+  await transaction.execute('DELETE FROM packets WHERE application_id = $1', [applicationId]);
 }
 
 /** The new packet has a new id, so that an id always names the bytes that the user reviewed. */

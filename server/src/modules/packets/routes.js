@@ -1,21 +1,22 @@
+import { allowRoles } from '../../routeOptions.js';
 import { getApplicationKey } from '../applications/routes.js';
 import { buildImageResponse, forbidCaching } from '../attachments/responses.js';
 import * as schemas from './schemas.js';
 import { createPacket, getPacket, getPacketPage } from './service.js';
 
-const config = { roles: ['family'] };
-
 export default async function registerPacketRoutes(app) {
   const { dependencies } = app;
   app.addHook('onRequest', forbidCaching);
 
-  app.post('/applications/:id/packet', { schema: schemas.createPacket, config }, async (request) =>
-    createPacket(dependencies, getApplicationKey(request)),
+  app.post(
+    '/applications/:id/packet',
+    allowRoles(['family'], schemas.createPacket),
+    async (request) => createPacket(dependencies, getApplicationKey(request)),
   );
 
   app.get(
     '/applications/:id/packet',
-    { schema: schemas.getPacketPdf, config },
+    allowRoles(['family'], schemas.getPacketPdf),
     async (request, reply) => {
       const { pdf } = await getPacket(dependencies, getApplicationKey(request));
       return reply.type('application/pdf').send(pdf);
@@ -24,7 +25,7 @@ export default async function registerPacketRoutes(app) {
 
   app.get(
     '/applications/:id/packet/pages/:pageNumber',
-    { schema: schemas.getPacketPage, config },
+    allowRoles(['family'], schemas.getPacketPage),
     async (request) => {
       const { pageNumber } = request.params;
       const page = await getPacketPage(dependencies, getApplicationKey(request), pageNumber);

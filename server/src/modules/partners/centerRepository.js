@@ -35,7 +35,7 @@ export function lockPartnerCenter(transaction, centerId) {
 
 /** Takes `centerId` or `institutionCode`. */
 export async function isCenterListed(database, { centerId, institutionCode }) {
-  const { rowCount } = await database.query(
+  const rowCount = await database.execute(
     'SELECT FROM centers WHERE (id = $1 OR institution_code = $2) AND NOT is_hidden',
     [centerId, institutionCode],
   );
@@ -54,11 +54,11 @@ export async function insertRegisteredCenter(database, center) {
 }
 
 export async function deleteCenter(database, centerId) {
-  await database.query('DELETE FROM centers WHERE id = $1', [centerId]);
+  await database.execute('DELETE FROM centers WHERE id = $1', [centerId]);
 }
 
 export async function grantPartnerStatus(database, { centerId, centerPhone }, grantedAt) {
-  await database.query(
+  await database.execute(
     'UPDATE centers SET is_partner = true, phone = $2, profile_updated_at = $3 WHERE id = $1',
     [centerId, centerPhone, grantedAt],
   );
@@ -66,7 +66,7 @@ export async function grantPartnerStatus(database, { centerId, centerPhone }, gr
 
 /** Also erases what the partner wrote. */
 export async function removePartnerStatus(database, { centerId, listedPhone, listedHours }) {
-  await database.query(
+  await database.execute(
     `UPDATE centers SET is_partner = false, phone = $2, hours = $3, introduction = NULL,
        highlights = '{}', open_slots = NULL, is_location_exact = false, profile_updated_at = NULL
      WHERE id = $1`,
@@ -79,7 +79,7 @@ export async function removePartnerStatus(database, { centerId, listedPhone, lis
  * duplicate. A closed center that has the same code keeps it.
  */
 export async function publishRegisteredCenter(database, { centerId, registrationCode }) {
-  await database.query(
+  await database.execute(
     `UPDATE centers SET is_hidden = false,
        institution_code =
          CASE WHEN NOT EXISTS (SELECT FROM centers WHERE institution_code = $2) THEN $2 END
@@ -90,7 +90,7 @@ export async function publishRegisteredCenter(database, { centerId, registration
 
 /** Changes nothing if an import has listed the center since it was registered. */
 export async function hideRegisteredCenter(database, centerId) {
-  await database.query(
+  await database.execute(
     `UPDATE centers SET is_hidden = true, institution_code = NULL
      WHERE id = $1 AND listing_status IS NULL`,
     [centerId],

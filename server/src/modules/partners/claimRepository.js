@@ -51,11 +51,11 @@ export async function findApprovedUserId(database, centerId) {
  * and centers, and changes are rare, so one lock replaces an ordering of row locks.
  */
 export async function lockClaims(transaction) {
-  await transaction.query(`SELECT pg_advisory_xact_lock(hashtext('center_claims'))`);
+  await transaction.execute(`SELECT pg_advisory_xact_lock(hashtext('center_claims'))`);
 }
 
 export async function insertClaim(database, claim) {
-  await database.query(
+  await database.execute(
     `INSERT INTO center_claims (id, user_id, center_id, status, contact_name, center_phone,
        listed_phone, listed_hours, registration_code, created_at)
      SELECT $1, $2, id, 'pending', $4, $5, phone, hours, $6, $7 FROM centers WHERE id = $3`,
@@ -72,7 +72,7 @@ export async function insertClaim(database, claim) {
 }
 
 export async function updateClaimStatus(database, { claimId, status, reason = null }) {
-  await database.query('UPDATE center_claims SET status = $2, reason = $3 WHERE id = $1', [
+  await database.execute('UPDATE center_claims SET status = $2, reason = $3 WHERE id = $1', [
     claimId,
     status,
     reason,
@@ -80,20 +80,14 @@ export async function updateClaimStatus(database, { claimId, status, reason = nu
 }
 
 /** Returns the rejected claims. */
-export async function rejectPendingClaims(database, { centerId, reason }) {
-  const { rows } = await database.query(
+export function rejectPendingClaims(database, { centerId, reason }) {
+  return database.queryRows(
     `UPDATE center_claims SET status = 'rejected', reason = $2
      WHERE center_id = $1 AND status = 'pending' RETURNING id, user_id`,
     [centerId, reason],
   );
-  return rows;
 }
 
 export async function deleteClaim(database, claimId) {
-  await database.query('DELETE FROM center_claims WHERE id = $1', [claimId]);
-}
-
-export async function listOperatorIds(database) {
-  const { rows } = await database.query(`SELECT id FROM users WHERE role = 'operator'`);
-  return rows.map(({ id }) => id);
+  await database.execute('DELETE FROM center_claims WHERE id = $1', [claimId]);
 }

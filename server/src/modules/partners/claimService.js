@@ -7,7 +7,7 @@ import {
 } from '@naranhi/domain';
 import { ApiError, assertValid, NotFoundError, ValidationError } from '../../errors.js';
 import { locateAddress } from '../addresses/service.js';
-import { notifyUser } from '../notifications/service.js';
+import { notifyOperators } from '../notifications/service.js';
 import * as centerRepository from './centerRepository.js';
 import * as claimRepository from './claimRepository.js';
 
@@ -73,10 +73,7 @@ export async function submitClaim(dependencies, { claimId, userId, fields }) {
       createdAt,
     });
 
-    const notification = { type: 'claimSubmitted', targetId: claimId, createdAt };
-    for (const operatorId of await claimRepository.listOperatorIds(transaction)) {
-      await notifyUser(transaction, { userId: operatorId, ...notification });
-    }
+    await notifyOperators(transaction, { type: 'claimSubmitted', targetId: claimId, createdAt });
     return claimRepository.findClaim(transaction, claimId);
   });
 }

@@ -1,4 +1,4 @@
-import { newestFirstPagination } from '../../database/pagination.js';
+import { createdAtPagination } from '../../database/pagination.js';
 import { allowRoles } from '../../routeOptions.js';
 import { getPartnerCenterId } from './access.js';
 import { findProfile } from './centerRepository.js';
@@ -33,8 +33,8 @@ export default async function registerPartnerRoutes(app) {
   );
 
   app.get('/center-claims', allowRoles(['operator'], schemas.listClaims), async ({ query }) => {
-    const after = newestFirstPagination.decodeCursor(query.cursor);
-    return newestFirstPagination.buildPage(await listClaims(database, { ...query, after }));
+    const after = createdAtPagination.decodeCursor(query.cursor);
+    return createdAtPagination.buildPage(await listClaims(database, { ...query, after }));
   });
 
   for (const action of ['approve', 'reject', 'revoke']) {

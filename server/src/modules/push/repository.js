@@ -1,6 +1,6 @@
 /** A session has one token, and a token belongs to the session that registered it last. */
 export async function upsertDevice(database, { sessionId, platform, token }) {
-  await database.query(
+  await database.execute(
     `WITH replaced AS (DELETE FROM push_devices WHERE session_id = $1 AND token <> $3)
      INSERT INTO push_devices (session_id, platform, token)
      SELECT id, $2, $3 FROM sessions WHERE id = $1 FOR KEY SHARE
@@ -10,11 +10,11 @@ export async function upsertDevice(database, { sessionId, platform, token }) {
 }
 
 export async function deleteDevice(database, token) {
-  await database.query('DELETE FROM push_devices WHERE token = $1', [token]);
+  await database.execute('DELETE FROM push_devices WHERE token = $1', [token]);
 }
 
 export async function listDeviceSessionIds(database, userId) {
-  const { rows } = await database.query(
+  const rows = await database.queryRows(
     `SELECT session_id FROM push_devices JOIN sessions ON sessions.id = session_id
      WHERE user_id = $1`,
     [userId],

@@ -13,13 +13,12 @@ export function lockResume(transaction, workerId) {
   return transaction.queryRow('SELECT * FROM resumes WHERE worker_id = $1 FOR UPDATE', [workerId]);
 }
 
-export async function listResumesWithPhone(database, workerIds) {
-  const { rows } = await database.query(
+export function listResumesWithPhone(database, workerIds) {
+  return database.queryRows(
     `SELECT resumes.*, users.phone FROM resumes JOIN users ON users.id = worker_id
      WHERE worker_id = ANY ($1)`,
     [workerIds],
   );
-  return rows;
 }
 
 /** An undefined `area` or `serviceType` does not filter. */

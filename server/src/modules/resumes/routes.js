@@ -1,4 +1,4 @@
-import { newestFirstPagination } from '../../database/pagination.js';
+import { createdAtPagination } from '../../database/pagination.js';
 import { NotFoundError } from '../../errors.js';
 import { allowRoles } from '../../routeOptions.js';
 import { getPartnerCenterId } from '../partners/access.js';
@@ -26,9 +26,9 @@ export default async function registerResumeRoutes(app) {
   );
 
   app.get('/resumes', allowPartners(schemas.searchResumes), async ({ query }) => {
-    const after = newestFirstPagination.decodeCursor(query.cursor);
+    const after = createdAtPagination.decodeCursor(query.cursor);
     const resumes = await searchVisibleResumes(database, { ...query, after });
-    return newestFirstPagination.buildPage(resumes.map(buildMaskedResume));
+    return createdAtPagination.buildPage(resumes.map(buildMaskedResume));
   });
 
   app.get('/resumes/:id', allowPartners(schemas.getResume), async ({ params }) => {

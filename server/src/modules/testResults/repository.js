@@ -1,13 +1,12 @@
 const RESULT_COLUMNS = `id, card_id, kind, answers, has_dementia, area_scores, total, estimate,
   requires_dementia_diagnosis, criteria_version, created_at`;
 
-export async function listTestResults(database, ownerId) {
-  const { rows } = await database.query(
+export function listTestResults(database, ownerId) {
+  return database.queryRows(
     `SELECT ${RESULT_COLUMNS} FROM test_results
      WHERE owner_id = $1 ORDER BY created_at DESC, id DESC`,
     [ownerId],
   );
-  return rows;
 }
 
 export function findTestResult(database, { resultId, ownerId }) {
@@ -56,7 +55,7 @@ export function insertTestResult(database, result) {
 
 /** Returns false if `resultId` is not a result of `ownerId`. */
 export async function deleteTestResult(database, { resultId, ownerId }) {
-  const { rowCount } = await database.query(
+  const rowCount = await database.execute(
     'DELETE FROM test_results WHERE id = $1 AND owner_id = $2',
     [resultId, ownerId],
   );
@@ -64,5 +63,5 @@ export async function deleteTestResult(database, { resultId, ownerId }) {
 }
 
 export async function deleteCardTestResults(database, cardId) {
-  await database.query('DELETE FROM test_results WHERE card_id = $1', [cardId]);
+  await database.execute('DELETE FROM test_results WHERE card_id = $1', [cardId]);
 }

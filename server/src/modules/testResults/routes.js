@@ -1,8 +1,7 @@
+import { allowRoles } from '../../routeOptions.js';
 import { listTestResults } from './repository.js';
 import * as schemas from './schemas.js';
 import { deleteTestResult, saveTestResult } from './service.js';
-
-const config = { roles: ['family'] };
 
 function getResultKey(request) {
   return { resultId: request.params.id, ownerId: request.user.id };
@@ -12,18 +11,18 @@ export default async function registerTestResultRoutes(app) {
   const { dependencies } = app;
   const { database } = dependencies;
 
-  app.get('/test-results', { schema: schemas.listTestResults, config }, async (request) => ({
+  app.get('/test-results', allowRoles(['family'], schemas.listTestResults), async (request) => ({
     items: await listTestResults(database, request.user.id),
     nextCursor: null,
   }));
 
-  app.put('/test-results/:id', { schema: schemas.saveTestResult, config }, async (request) =>
+  app.put('/test-results/:id', allowRoles(['family'], schemas.saveTestResult), async (request) =>
     saveTestResult(dependencies, { ...getResultKey(request), submission: request.body }),
   );
 
   app.delete(
     '/test-results/:id',
-    { schema: schemas.deleteTestResult, config },
+    allowRoles(['family'], schemas.deleteTestResult),
     async (request, reply) => {
       await deleteTestResult(database, getResultKey(request));
       return reply.code(204).send();

@@ -1,13 +1,12 @@
 const RESULT_COLUMNS = `id, owner_id, card_id, language, speech_factors, estimate, measurements,
   timeline, method_version, created_at`;
 
-export async function listVoiceResults(database, ownerId) {
-  const { rows } = await database.query(
+export function listVoiceResults(database, ownerId) {
+  return database.queryRows(
     `SELECT ${RESULT_COLUMNS} FROM voice_results
      WHERE owner_id = $1 ORDER BY created_at DESC, id DESC`,
     [ownerId],
   );
-  return rows;
 }
 
 export function findVoiceResult(database, { resultId, ownerId }) {
@@ -22,7 +21,7 @@ export function findVoiceResult(database, { resultId, ownerId }) {
  * The row locks make a concurrent deletion wait, so that it then deletes this result too.
  */
 export async function insertVoiceResult(database, result) {
-  await database.query(
+  await database.execute(
     `INSERT INTO voice_results (${RESULT_COLUMNS})
      SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10
      WHERE EXISTS (SELECT FROM users WHERE id = $2::uuid FOR KEY SHARE)
@@ -46,7 +45,7 @@ export async function insertVoiceResult(database, result) {
 
 /** Returns false if `resultId` is not a result of `ownerId`. */
 export async function deleteVoiceResult(database, { resultId, ownerId }) {
-  const { rowCount } = await database.query(
+  const rowCount = await database.execute(
     'DELETE FROM voice_results WHERE id = $1 AND owner_id = $2',
     [resultId, ownerId],
   );
@@ -54,5 +53,5 @@ export async function deleteVoiceResult(database, { resultId, ownerId }) {
 }
 
 export async function deleteCardVoiceResults(database, cardId) {
-  await database.query('DELETE FROM voice_results WHERE card_id = $1', [cardId]);
+  await database.execute('DELETE FROM voice_results WHERE card_id = $1', [cardId]);
 }

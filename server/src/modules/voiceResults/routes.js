@@ -4,8 +4,6 @@ import * as schemas from './schemas.js';
 import { createVoiceResult, deleteVoiceResult, getVoiceResult } from './service.js';
 import { readUpload } from './upload.js';
 
-const roles = ['family'];
-
 function getResultKey(request) {
   return { resultId: request.params.id, ownerId: request.user.id };
 }
@@ -15,7 +13,7 @@ export default async function registerVoiceResultRoutes(app) {
   const { database } = dependencies;
   const uploadOptions = {
     schema: schemas.createVoiceResult,
-    config: { roles, multipartBody: schemas.uploadBodySchema },
+    config: { roles: ['family'], multipartBody: schemas.uploadBodySchema },
     preHandler: app.createHourlyLimit({
       name: 'Voice upload',
       max: dependencies.config.voiceUploadsPerHour,
@@ -23,12 +21,12 @@ export default async function registerVoiceResultRoutes(app) {
     }),
   };
 
-  app.get('/voice-results', allowRoles(roles, schemas.listVoiceResults), async (request) => ({
+  app.get('/voice-results', allowRoles(['family'], schemas.listVoiceResults), async (request) => ({
     items: await listVoiceResults(database, request.user.id),
     nextCursor: null,
   }));
 
-  app.get('/voice-results/:id', allowRoles(roles, schemas.getVoiceResult), async (request) =>
+  app.get('/voice-results/:id', allowRoles(['family'], schemas.getVoiceResult), async (request) =>
     getVoiceResult(database, getResultKey(request)),
   );
 
@@ -38,7 +36,7 @@ export default async function registerVoiceResultRoutes(app) {
 
   app.delete(
     '/voice-results/:id',
-    allowRoles(roles, schemas.deleteVoiceResult),
+    allowRoles(['family'], schemas.deleteVoiceResult),
     async (request, reply) => {
       await deleteVoiceResult(database, getResultKey(request));
       return reply.code(204).send();
