@@ -1,6 +1,6 @@
 /** The constants of the voice check. Each result stores `version`; increment it with any change. */
 export const VOICE_METHOD = {
-  version: 1,
+  version: 2,
 
   durations: {
     ambientAudio: { minSeconds: 3, maxSeconds: 3 },
@@ -40,6 +40,9 @@ export const VOICE_METHOD = {
     foregroundRangeDb: 20,
     wordEdgeSeconds: 0.16,
     maxPauseRatioIncrease: 0.15,
+    // The last `pauseSampleSeconds` of pauses are rated again, apart from the speech around them.
+    pauseSampleSeconds: 4,
+    maxPauseSpeechSeconds: 1,
     minSnrDb: 15,
     maxClippedFraction: 0.05,
     maxSpeechFraction: 0.9,

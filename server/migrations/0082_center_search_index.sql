@@ -4,6 +4,7 @@ IMMUTABLE PARALLEL SAFE
 RETURN ARRAY(
   SELECT substr(name, start_index, 2)
   FROM generate_series(1, greatest(length(name) - 1, 1)) AS start_index
+  WHERE name <> ''
 );
 
 -- Matches a search_vector that has all `terms`. The vector's text form quotes each of them.
@@ -11,7 +12,7 @@ CREATE FUNCTION build_search_query(terms text[]) RETURNS tsquery
 IMMUTABLE PARALLEL SAFE
 RETURN replace(array_to_tsvector(terms)::text, ' ', '&')::tsquery;
 
-DROP INDEX centers_position, centers_partner_position, centers_open_position;
+DROP INDEX centers_position, centers_partner_position, centers_open_position, centers_name_length;
 ALTER TABLE centers
   DROP COLUMN search_terms,
   -- One term for each filter value that the center satisfies.
@@ -25,7 +26,9 @@ ALTER TABLE centers
   )) STORED;
 DROP FUNCTION list_ngrams;
 
--- A scan in order of distance skips each subtree whose signature lacks a required term.
-CREATE INDEX centers_search ON centers
+-- A scan in the order of the first column skips each subtree whose signature lacks a required term.
+CREATE INDEX centers_search_by_position ON centers
 USING gist (position, search_vector tsvector_ops (siglen = 256)) WHERE NOT is_hidden;
+CREATE INDEX centers_search_by_name_length ON centers
+USING gist (cube(length(name)), search_vector tsvector_ops (siglen = 256)) WHERE NOT is_hidden;
 ANALYZE centers;

@@ -14,6 +14,11 @@ import validation from './plugins/validation.js';
 // Long enough for the largest upload on a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 600_000;
 
+/** A phone's HTTP cache is unencrypted and outlives a sign-out, so no response may enter it. */
+async function forbidCaching(_request, reply) {
+  reply.header('cache-control', 'no-store');
+}
+
 /**
  * Builds the app without listening. Services and jobs receive `app.dependencies`.
  * Each `modules/<resource>/routes.js` is registered automatically.
@@ -28,6 +33,7 @@ export function buildApp({ config, logger = createLogger(config), ...adapters })
   const cipher = createCipher(config.encryptionKey);
   app.decorate('dependencies', { config, logger, cipher, ...adapters });
 
+  app.addHook('onRequest', forbidCaching);
   // The API serves no HTML, and helmet would rebuild the content security policy on every request.
   app.register(helmet, { contentSecurityPolicy: false });
   app.register(multipart);

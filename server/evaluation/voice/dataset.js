@@ -2,7 +2,11 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { readSignal, setLevel, SPEECH_LEVEL_DB } from '../../dev/fixtures/audioSignals.js';
-import { measureLevelDb, splitIntoFrames } from '../../src/adapters/voiceScorer/frames.js';
+import {
+  joinSamples,
+  measureLevelDb,
+  splitIntoFrames,
+} from '../../src/adapters/voiceScorer/frames.js';
 
 const SILENCE_LEVEL_DB = SPEECH_LEVEL_DB - 20;
 
@@ -30,21 +34,11 @@ export async function readClips(datasetDirectory, kind, fileNamePrefix = '') {
   return signals.map((signal) => setLevel(signal, SPEECH_LEVEL_DB));
 }
 
-export function joinSignals(signals) {
-  const joinedSignal = new Float32Array(signals.reduce((total, { length }) => total + length, 0));
-  let offset = 0;
-  for (const signal of signals) {
-    joinedSignal.set(signal, offset);
-    offset += signal.length;
-  }
-  return joinedSignal;
-}
-
 /** Shortens each silence to two frames. It goes by level, independently of the detector. */
 export function removePauses(speech) {
   const frames = splitIntoFrames(speech);
   const audibleFlags = frames.map((frame) => measureLevelDb(frame) > SILENCE_LEVEL_DB);
-  return joinSignals(
+  return joinSamples(
     frames.filter(
       (_, index) => audibleFlags[index - 1] || audibleFlags[index] || audibleFlags[index + 1],
     ),

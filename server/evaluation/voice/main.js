@@ -9,10 +9,10 @@ import {
   loopSignal,
   mixSignals,
 } from '../../dev/fixtures/audioSignals.js';
-import { applyGain } from '../../src/adapters/voiceScorer/frames.js';
+import { applyGain, joinSamples } from '../../src/adapters/voiceScorer/frames.js';
 import { createVoiceScorer } from '../../src/adapters/voiceScorer/index.js';
 import { createLogger } from '../../src/logger.js';
-import { joinSignals, readClips, readTimelines, removePauses } from './dataset.js';
+import { readClips, readTimelines, removePauses } from './dataset.js';
 import { cropGaps, measureGaps, renderDescription, scoreDescriptions } from './rendering.js';
 import * as report from './report.js';
 
@@ -25,7 +25,7 @@ if (!existsSync(join(datasetDirectory, 'pause-timelines.csv'))) {
 
 /** Each description gets a different excerpt of `clips`, `gainDb` relative to the speaker. */
 function defineBackground(clips, gainDb) {
-  const background = applyGain(joinSignals(clips), gainDb);
+  const background = applyGain(joinSamples(clips), gainDb);
   return (signal, index = 0) => mixSignals(signal, loopSignal(background, 50, countSamples(index)));
 }
 
@@ -40,7 +40,7 @@ async function printTable(title, inputsByRowName, summarizeInput) {
 const config = readDevConfig();
 const scorer = await createVoiceScorer({ config, logger: createLogger(config) });
 const timelines = await readTimelines(datasetDirectory);
-const speech = removePauses(joinSignals(await readClips(datasetDirectory, 'speech_ko')));
+const speech = removePauses(joinSamples(await readClips(datasetDirectory, 'speech_ko')));
 const voiceClips = await readClips(datasetDirectory, 'speech_en');
 const musicClips = await readClips(datasetDirectory, 'music');
 

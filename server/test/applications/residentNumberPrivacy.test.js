@@ -69,3 +69,11 @@ test('no resident number appears in the logs, even of a failed save', async (con
   assert.match(log, /Connection terminated/);
   assert.doesNotMatch(log, NUMBER_PATTERN);
 });
+
+test('a response that holds resident numbers forbids caching', async () => {
+  const draft = await createDraft(client);
+
+  const response = await client.get(`/applications/${draft.id}`);
+
+  assert.equal(response.headers['cache-control'], 'no-store');
+});

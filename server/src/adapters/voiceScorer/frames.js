@@ -29,6 +29,24 @@ export function getPercentile(values, fraction) {
   return sortedValues[Math.floor(fraction * (values.length - 1))];
 }
 
+export function listFrameLevels(samples) {
+  return splitIntoFrames(samples).map(measureLevelDb);
+}
+
+export function getSpeakerLevelDb(levelsDb) {
+  return getPercentile(levelsDb, 0.95);
+}
+
+export function joinSamples(sampleArrays) {
+  const samples = new Float32Array(sampleArrays.reduce((total, { length }) => total + length, 0));
+  let offset = 0;
+  for (const sampleArray of sampleArrays) {
+    samples.set(sampleArray, offset);
+    offset += sampleArray.length;
+  }
+  return samples;
+}
+
 /** Returns a Float32Array. On a million samples, a loop is several times faster than `map`. */
 export function scaleSamples(samples, factor) {
   const scaledSamples = new Float32Array(samples);

@@ -1,11 +1,6 @@
 import { VOICE_METHOD } from '@naranhi/domain';
-import {
-  applyGain,
-  FRAME_SECONDS,
-  getPercentile,
-  measureLevelDb,
-  splitIntoFrames,
-} from './frames.js';
+import { measureBackgroundSpeech } from './backgroundSpeech.js';
+import { applyGain, getPercentile, getSpeakerLevelDb, listFrameLevels } from './frames.js';
 import {
   classifyFrames,
   listPauses,
@@ -15,13 +10,8 @@ import {
 } from './intervals.js';
 
 const { detectorLevelDb, maxGainDb } = VOICE_METHOD.segmentation;
-const { foregroundRangeDb, wordEdgeSeconds } = VOICE_METHOD.quality;
-const WORD_EDGE_FRAME_COUNT = Math.round(wordEdgeSeconds / FRAME_SECONDS);
 // An AAC encoder can attenuate clipped audio, so its plateaus decode well below full scale.
 const CLIPPED_AMPLITUDE = 0.75;
-
-const listFrameLevels = (samples) => splitIntoFrames(samples).map(measureLevelDb);
-const getSpeakerLevelDb = (levelsDb) => getPercentile(levelsDb, 0.95);
 
 /** Returns the gain that makes speech detection independent of the microphone's distance. */
 export function calculateDetectorGainDb(samples) {
@@ -37,28 +27,6 @@ function measureSnrDb(levelsDb, speechFlags) {
   return 10 * Math.log10(speechEnergy / speechLevelsDb.length) - getPercentile(noiseLevelsDb, 0.5);
 }
 
-/**
- * Measures two signs of a second, quieter voice: the pause ratio when frames far below the
- * speaker's level count as silence, and the quiet speech that is not the edge of a louder word.
- */
-function measureBackgroundSpeech(levelsDb, speechFlags) {
-  const minLevelDb = getSpeakerLevelDb(levelsDb) - foregroundRangeDb;
-  const loudFlags = levelsDb.map((levelDb) => levelDb >= minLevelDb);
-  const isNearLoudFrame = (index) =>
-    loudFlags
-      .slice(Math.max(index - WORD_EDGE_FRAME_COUNT, 0), index + WORD_EDGE_FRAME_COUNT + 1)
-      .includes(true);
-
-  const foregroundFlags = speechFlags.map((isSpeech, index) => isSpeech && loudFlags[index]);
-  const backgroundFrames = speechFlags.filter(
-    (isSpeech, index) => isSpeech && !isNearLoudFrame(index),
-  );
-  return {
-    foregroundPauseRatio: measurePauses(listPauses(listSpeechRuns(foregroundFlags))).pauseRatio,
-    backgroundSpeechSeconds: backgroundFrames.length * FRAME_SECONDS,
-  };
-}
-
 function measureClippedFraction(samples) {
   let clippedCount = 0;
   for (let index = 0; index < samples.length; index += 1) {
@@ -67,18 +35,22 @@ function measureClippedFraction(samples) {
   return clippedCount / samples.length;
 }
 
-/** Returns what the quality checks and the score need to know about one part's `samples`. */
-export async function analyzePart(samples, { detectSpeech, gainDb }) {
-  const speechFlags = classifyFrames(await detectSpeech(applyGain(samples, gainDb)));
+/** Returns what the quality checks and the score need to know about one part. */
+export async function analyzePart({ name, samples, durationSeconds }, { detectSpeech, gainDb }) {
+  const scaledSamples = applyGain(samples, gainDb);
+  const speechFlags = classifyFrames(await detectSpeech(scaledSamples));
   const levelsDb = listFrameLevels(samples);
   const speechRuns = listSpeechRuns(speechFlags);
   const pauses = listPauses(speechRuns);
   return {
+    name,
+    durationSeconds,
     speechRuns,
     speechSeconds: sumDurations(speechRuns),
     pauses,
     ...measurePauses(pauses),
-    ...measureBackgroundSpeech(levelsDb, speechFlags),
+    ...(name === 'descriptionAudio' &&
+      (await measureBackgroundSpeech({ scaledSamples, levelsDb, speechFlags }, detectSpeech))),
     snrDb: measureSnrDb(levelsDb, speechFlags),
     clippedFraction: measureClippedFraction(samples),
   };

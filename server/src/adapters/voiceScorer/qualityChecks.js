@@ -39,7 +39,13 @@ export const SPEECH_CHECKS = [
   {
     code: 'background_speech',
     partNames: ['descriptionAudio'],
-    hasFailed: ({ foregroundPauseRatio, pauseRatio, backgroundSpeechSeconds }) =>
+    hasFailed: ({
+      foregroundPauseRatio,
+      pauseRatio,
+      backgroundSpeechSeconds,
+      pauseSpeechSeconds,
+    }) =>
+      pauseSpeechSeconds >= quality.maxPauseSpeechSeconds ||
       backgroundSpeechSeconds >= quality.maxBackgroundSpeechSeconds ||
       foregroundPauseRatio - pauseRatio > quality.maxPauseRatioIncrease,
   },

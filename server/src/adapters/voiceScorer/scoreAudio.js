@@ -35,10 +35,7 @@ export async function scoreAudio(audio, runTask) {
   if (decodingFailure) return { failure: decodingFailure };
 
   const parts = await Promise.all(
-    decodedParts.map(async ({ samples, ...part }) => ({
-      ...part,
-      ...(await runTask('analyzeSamples', { samples, gainDb })),
-    })),
+    decodedParts.map((decodedPart) => runTask('analyzeDecodedPart', { decodedPart, gainDb })),
   );
   const failure = findFailure(SPEECH_CHECKS, parts, audio.language);
   return failure ? { failure } : buildResult(parts, audio.language);

@@ -33,6 +33,6 @@ export async function decodeParts(audio) {
   return { decodedParts, gainDb: calculateDetectorGainDb(description.samples) };
 }
 
-export function analyzeSamples({ samples, gainDb }) {
-  return analyzePart(samples, { detectSpeech, gainDb });
+export function analyzeDecodedPart({ decodedPart, gainDb }) {
+  return analyzePart(decodedPart, { detectSpeech, gainDb });
 }

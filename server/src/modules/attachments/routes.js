@@ -1,6 +1,6 @@
 import { allowRoles } from '../../routeOptions.js';
 import { getApplicationKey } from '../applications/routes.js';
-import { buildImageResponse, forbidCaching } from './responses.js';
+import { buildImageResponse } from './responses.js';
 import * as schemas from './schemas.js';
 import * as service from './service.js';
 import { readUpload } from './upload.js';
@@ -11,7 +11,6 @@ function getAttachmentKey(request) {
 
 export default async function registerAttachmentRoutes(app) {
   const { dependencies } = app;
-  app.addHook('onRequest', forbidCaching);
 
   app.get(
     '/applications/:id/attachments',

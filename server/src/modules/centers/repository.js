@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '../../database/pagination.js';
-import { buildNameQuery, buildNearestQuery } from './searchQuery.js';
+import { buildNearestQuery, buildShortestNameQuery } from './searchQuery.js';
 
 const SUMMARY_COLUMNS = `id, name, types, address, region_code, neighborhood, lat, lng,
   is_location_exact, open_slots, rating, is_partner`;
@@ -14,14 +14,18 @@ export function findCenter(database, centerId) {
   );
 }
 
-export function listNearestCenters(database, filters, cursor) {
+function listPageRows(database, buildQuery, { filters, after }) {
   const centerCount = PAGE_SIZE + 1;
-  const { sql, values } = buildNearestQuery(filters, {
-    columns: SUMMARY_COLUMNS,
-    centerCount,
-    cursor,
-  });
-  return database.queryRows(`${sql} ORDER BY chord_meters, id LIMIT ${centerCount}`, values);
+  const { sql, values } = buildQuery(filters, { columns: SUMMARY_COLUMNS, centerCount, after });
+  return database.queryRows(`${sql} ORDER BY sort_key, id LIMIT ${centerCount}`, values);
+}
+
+export function listNearestCenters(database, { filters, after }) {
+  return listPageRows(database, buildNearestQuery, { filters, after });
+}
+
+export function listCentersByName(database, { filters, after }) {
+  return listPageRows(database, buildShortestNameQuery, { filters, after });
 }
 
 /** Groups the nearest `centerCount` centers by point. The count of each point is complete. */
@@ -29,21 +33,11 @@ export function listNearestPoints(database, filters, centerCount) {
   const columns = 'lat, lng, region_code, neighborhood, is_partner';
   const { sql, values } = buildNearestQuery(filters, { columns, centerCount });
   return database.queryRows(
-    `SELECT lat, lng, chord_meters, min(region_code) AS region_code,
+    `SELECT lat, lng, sort_key, min(region_code) AS region_code,
        mode() WITHIN GROUP (ORDER BY neighborhood) AS neighborhood,
        count(*) AS center_count, bool_or(is_partner) AS has_partner
      FROM (${sql}) AS centers
-     GROUP BY chord_meters, lat, lng ORDER BY chord_meters`,
+     GROUP BY sort_key, lat, lng ORDER BY sort_key`,
     values,
   );
-}
-
-/** The shortest name is the closest match, so it is first. */
-export async function listCentersByName(database, filters, cursor) {
-  const { sql, values } = buildNameQuery(filters, { columns: SUMMARY_COLUMNS, cursor });
-  const { rows } = await database.query(
-    `${sql} ORDER BY name_length, id LIMIT ${PAGE_SIZE + 1}`,
-    values,
-  );
-  return rows;
 }

@@ -11,14 +11,9 @@ function convertDistanceToChord(distanceMeters) {
   return EARTH_DIAMETER_METERS * Math.sin(distanceMeters / EARTH_DIAMETER_METERS);
 }
 
-/**
- * Returns the SQL of the filters other than the radius, and their `values`. `searchQuery` is a
- * tsquery for `search_vector`, or null. `bindValue` appends a value and returns its placeholder.
- */
-function buildFilters({ partnerOnly, openSlotsOnly, type, minRating, name, regionCode }) {
-  const values = [];
-  const bindValue = (value) => `$${values.push(value)}`;
-
+/** `bindValue` adds a value to the statement and returns its placeholder. */
+function buildConditions(filters, bindValue) {
+  const { partnerOnly, openSlotsOnly, type, minRating, name, regionCode } = filters;
   const words = (name?.match(/\S+/g) ?? []).map((word) => `fold_name(${bindValue(word)})`);
   const terms = [
     type,
@@ -30,56 +25,60 @@ function buildFilters({ partnerOnly, openSlotsOnly, type, minRating, name, regio
   const termArrays = words.map((word) => `list_bigrams(${word})`);
   if (terms.length > 0) termArrays.push(`${bindValue(terms)}::text[]`);
 
-  return {
-    searchQuery: termArrays.length > 0 ? `build_search_query(${termArrays.join(' || ')})` : null,
-    // A name can have all of a word's bigrams without containing the word.
-    conditions: [
-      'NOT is_hidden',
-      ...words.map((word) => `strpos(folded_name, (SELECT ${word})) <> 0`),
-    ],
-    values,
-    bindValue,
-  };
+  return [
+    'NOT is_hidden',
+    // The subquery hides the terms from the planner, which would take them as independent,
+    // underestimate the matches of a common word, and sort them all instead of scanning in order.
+    termArrays.length > 0 &&
+      `search_vector @@ (SELECT build_search_query(${termArrays.join(' || ')}))`,
+    // A name can have all bigrams of a word without containing the word.
+    ...words.map((word) => `strpos(folded_name, (SELECT ${word})) <> 0`),
+  ].filter(Boolean);
 }
 
 /**
- * Selects `columns` and `chord_meters` of the nearest `centerCount` matches after `cursor`.
- *
- * The index orders by distance alone, and many centers share a point, so WITH TIES completes the
- * last point. The radius applies afterwards, or the planner would sort every center inside it.
+ * Selects `columns` and `sort_key` of the first `centerCount` matches after the row `after`.
+ * An index orders by `sortKey` alone, and many centers share one, so WITH TIES completes the last.
  */
-export function buildNearestQuery(filters, { columns, centerCount, cursor }) {
-  const { lat, lng, radiusKm } = filters;
-  const { searchQuery, conditions, values, bindValue } = buildFilters(filters);
-  const chord = `position <-> (SELECT build_position(${bindValue(lat)}, ${bindValue(lng)}))`;
-  const maxChord = radiusKm === undefined ? Infinity : convertDistanceToChord(radiusKm * 1000);
-  // The subquery hides the terms from the planner, which would take them as independent,
-  // underestimate the matches of a common word, and sort them all instead of scanning by distance.
-  if (searchQuery) conditions.push(`search_vector @@ (SELECT ${searchQuery})`);
-  if (cursor?.id) {
-    conditions.push(`(${chord}, id) > (${bindValue(cursor.chordMeters)}, ${bindValue(cursor.id)})`);
+function buildOrderedQuery(filters, { columns, centerCount, sortKey, after, bindValue }) {
+  const conditions = buildConditions(filters, bindValue);
+  if (after.id) {
+    conditions.push(`(${sortKey}, id) > (${bindValue(after.sortKey)}, ${bindValue(after.id)})`);
   }
+  return `
+    SELECT ${columns}, ${sortKey} AS sort_key FROM centers WHERE ${conditions.join(' AND ')}
+    ORDER BY sort_key FETCH FIRST ${centerCount} ROWS WITH TIES`;
+}
 
-  const sql = `
-    SELECT * FROM (
-      SELECT ${columns}, ${chord} AS chord_meters FROM centers WHERE ${conditions.join(' AND ')}
-      ORDER BY chord_meters FETCH FIRST ${centerCount} ROWS WITH TIES
-    ) AS nearest
-    WHERE chord_meters <= ${bindValue(maxChord)}`;
+function createBindings() {
+  const values = [];
+  return { values, bindValue: (value) => `$${values.push(value)}` };
+}
+
+/**
+ * `sort_key` is the chord to `filters.lat` and `filters.lng`, in meters. The radius applies last,
+ * or the planner would sort every center inside it.
+ */
+export function buildNearestQuery(filters, { columns, centerCount, after = {} }) {
+  const { lat, lng, radiusKm } = filters;
+  const { values, bindValue } = createBindings();
+  const sortKey = `position <-> (SELECT build_position(${bindValue(lat)}, ${bindValue(lng)}))`;
+  const nearestSql = buildOrderedQuery(filters, {
+    columns,
+    centerCount,
+    sortKey,
+    after,
+    bindValue,
+  });
+  const maxChord = radiusKm === undefined ? Infinity : convertDistanceToChord(radiusKm * 1000);
+  const sql = `SELECT * FROM (${nearestSql}) AS nearest WHERE sort_key <= ${bindValue(maxChord)}`;
   return { sql, values };
 }
 
-/** Selects `columns` and `name_length` of every match of `filters.name` after `cursor`. */
-export function buildNameQuery(filters, { columns, cursor }) {
-  const { searchQuery, conditions, values, bindValue } = buildFilters(filters);
-  conditions.push(`search_vector @@ ${searchQuery}`);
-  if (cursor.id) {
-    conditions.push(
-      `(length(name), id) > (${bindValue(cursor.nameLength)}, ${bindValue(cursor.id)})`,
-    );
-  }
-
-  const sql = `
-    SELECT ${columns}, length(name) AS name_length FROM centers WHERE ${conditions.join(' AND ')}`;
-  return { sql, values };
+/** `sort_key` is the length of the name. The shortest match is the closest one. */
+export function buildShortestNameQuery(filters, { columns, centerCount, after }) {
+  const { values, bindValue } = createBindings();
+  const sortKey = 'cube(length(name)) <-> cube(0)';
+  const matchSql = buildOrderedQuery(filters, { columns, centerCount, sortKey, after, bindValue });
+  return { sql: `SELECT * FROM (${matchSql}) AS matches`, values };
 }

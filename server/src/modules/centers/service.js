@@ -1,7 +1,7 @@
 import { collectFieldErrors } from '@naranhi/domain';
 import { definePagination } from '../../database/pagination.js';
 import { assertValid, NotFoundError } from '../../errors.js';
-import { defineInteger, uuidSchema } from '../../schemas.js';
+import { uuidSchema } from '../../schemas.js';
 import { formatArea } from '../addresses/regions.js';
 import * as repository from './repository.js';
 import { convertChordToDistance } from './searchQuery.js';
@@ -9,15 +9,14 @@ import { convertChordToDistance } from './searchQuery.js';
 const MAX_MAP_CENTER_COUNT = 200;
 const MAX_MAP_POINT_COUNT = 30;
 
-const distancePagination = definePagination({ chordMeters: { type: 'number' }, id: uuidSchema });
-const namePagination = definePagination({ nameLength: defineInteger(0, 1000), id: uuidSchema });
+const pagination = definePagination({ sortKey: { type: 'number' }, id: uuidSchema });
 
 function addArea(row) {
   return { ...row, area: formatArea(row) };
 }
 
 function addAreaAndDistance(row) {
-  return { ...addArea(row), distanceMeters: convertChordToDistance(row.chordMeters) };
+  return { ...addArea(row), distanceMeters: convertChordToDistance(row.sortKey) };
 }
 
 export async function getCenter(database, centerId) {
@@ -28,10 +27,10 @@ export async function getCenter(database, centerId) {
 
 export async function searchCenters(database, { cursor, ...filters }) {
   const { lat, lng, radiusKm, name } = filters;
+  const after = pagination.decodeCursor(cursor);
   if (name && [lat, lng, radiusKm].every((value) => value === undefined)) {
-    const sortKeys = namePagination.decodeCursor(cursor);
-    const rows = await repository.listCentersByName(database, filters, sortKeys);
-    return namePagination.buildPage(rows.map(addArea));
+    const rows = await repository.listCentersByName(database, { filters, after });
+    return pagination.buildPage(rows.map(addArea));
   }
 
   assertValid(
@@ -40,9 +39,8 @@ export async function searchCenters(database, { cursor, ...filters }) {
       lng: lng === undefined && 'required',
     }),
   );
-  const sortKeys = distancePagination.decodeCursor(cursor);
-  const rows = await repository.listNearestCenters(database, filters, sortKeys);
-  return distancePagination.buildPage(rows.map(addAreaAndDistance));
+  const rows = await repository.listNearestCenters(database, { filters, after });
+  return pagination.buildPage(rows.map(addAreaAndDistance));
 }
 
 export async function listCenterPoints(database, filters) {

@@ -1,12 +1,11 @@
 import { allowRoles } from '../../routeOptions.js';
 import { getApplicationKey } from '../applications/routes.js';
-import { buildImageResponse, forbidCaching } from '../attachments/responses.js';
+import { buildImageResponse } from '../attachments/responses.js';
 import * as schemas from './schemas.js';
 import { createPacket, getPacket, getPacketPage } from './service.js';
 
 export default async function registerPacketRoutes(app) {
   const { dependencies } = app;
-  app.addHook('onRequest', forbidCaching);
 
   app.post(
     '/applications/:id/packet',
