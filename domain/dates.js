@@ -53,3 +53,10 @@ export function calculateAge(birthDate, today) {
 export function getSeoulDateTime(instant) {
   return new Date(new Date(instant).getTime() + SEOUL_OFFSET_MS).toISOString().slice(0, 16);
 }
+
+/** Returns a copy of `records` in descending order of their `createdAt` timestamp. */
+export function sortNewestFirst(records) {
+  return [...records].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}

@@ -1,14 +1,8 @@
-import { buildTestResult } from '@naranhi/domain';
+import { buildTestResult, sortNewestFirst } from '@naranhi/domain';
 import { listTestResults } from '@/services/testResultService';
 import { useSyncedCollection, useSyncedWrites } from './useSyncedCollection';
 
 const RESOURCE = 'test-results';
-
-export function sortNewestFirst(results) {
-  return [...results].sort(
-    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
-  );
-}
 
 /** `data` is the account's quick and detailed results, newest first. */
 export function useTestResults() {

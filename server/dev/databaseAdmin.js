@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-export function getDatabaseName(databaseUrl) {
+function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 

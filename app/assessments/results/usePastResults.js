@@ -1,5 +1,6 @@
+import { sortNewestFirst } from '@naranhi/domain';
 import { useCards } from '@/hooks/useCards';
-import { sortNewestFirst, useTestResults } from '@/hooks/useTestResults';
+import { useTestResults } from '@/hooks/useTestResults';
 import { useVoiceResults } from '@/hooks/useVoiceResults';
 
 /** The query of the test results, with the voice results merged in as kind `voice`. */

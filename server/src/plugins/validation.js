@@ -24,7 +24,7 @@ export function compileSchema(schema) {
 }
 
 /** Normalizes every string in `value`. PostgreSQL cannot store NUL or a lone surrogate. */
-export function normalizeStrings(value, depth = 0) {
+function normalizeStrings(value, depth = 0) {
   if (typeof value === 'string') return normalizeText(value.toWellFormed().replaceAll('\0', ''));
   if (value === null || typeof value !== 'object') return value;
   if (depth > MAX_NESTING_DEPTH) throw new ValidationError({ body: 'invalid_format' });

@@ -1,26 +1,18 @@
 import { collectFieldErrors, SIGNERS } from '@naranhi/domain';
-import sharp from 'sharp';
+import { decodeSignature, MAX_INK_LEVEL } from './signatureBitmap.js';
 
 const MAX_REVOKED_HASH_COUNT = 20;
-const MAX_PIXEL_COUNT = 8_000_000;
-const MAX_INK_BRIGHTNESS = 160;
 const MIN_INK_EXTENT_PIXELS = 20;
 
 /** Returns false for a blank image or a dot. Rejects if the PNG cannot be decoded. */
 async function hasEnoughInk(dataUrl) {
-  const png = Buffer.from(dataUrl.split(',')[1], 'base64');
-  const { data: pixels, info } = await sharp(png, { limitInputPixels: MAX_PIXEL_COUNT })
-    .flatten({ background: 'white' })
-    .extractChannel('red')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-
+  const { pixels, width } = await decodeSignature(dataUrl);
   const inkedColumns = new Set();
   const inkedRows = new Set();
   for (let index = 0; index < pixels.length; index += 1) {
-    if (pixels[index] > MAX_INK_BRIGHTNESS) continue;
-    inkedColumns.add(index % info.width);
-    inkedRows.add(Math.floor(index / info.width));
+    if (pixels[index] > MAX_INK_LEVEL) continue;
+    inkedColumns.add(index % width);
+    inkedRows.add(Math.floor(index / width));
     if (Math.max(inkedColumns.size, inkedRows.size) >= MIN_INK_EXTENT_PIXELS) return true;
   }
   return false;

@@ -1,22 +1,14 @@
-import sharp from 'sharp';
+import { decodeSignature, MAX_INK_LEVEL } from '../../applications/signatureBitmap.js';
 import { encodeBilevelPng, openBitmap, readBitmap } from '../../attachments/conversion/faxPage.js';
 
 // The proportions of a signature box, at twice the fax resolution.
 const WIDTH = 552;
 const HEIGHT = 150;
 const PADDING = 5;
-const MAX_INPUT_PIXEL_COUNT = 16_000_000;
-const MAX_INK_LEVEL = 160;
 
 // Blurring and then keeping the faint pixels widens a stroke that scaling has made a hairline.
 const BLUR_SIGMA = 1.2;
 const FAINT_INK_LEVEL = 225;
-
-async function decodeSignature(dataUrl) {
-  const content = Buffer.from(dataUrl.slice(dataUrl.indexOf(',') + 1), 'base64');
-  const image = sharp(content, { limitInputPixels: MAX_INPUT_PIXEL_COUNT });
-  return readBitmap(image.flatten({ background: 'white' }));
-}
 
 /** Returns the ink of `dataUrl` as a 1-bit PNG, or null if the image is damaged or has no ink. */
 export async function convertSignature(dataUrl) {
