@@ -1,9 +1,11 @@
 import { test } from '@playwright/test';
 import { getSampleCenterId } from '../../server/dev/fixtures/sampleCenters.js';
+import { API_URL } from '../support/addresses.js';
 import { createCard, createUser } from '../support/api.js';
 import { getButton, getText, navigateTo, openApp, tapButton, tapRadio } from '../support/app.js';
 import { captureQueryStates, captureScreen } from '../support/capture.js';
 import { openCenterSearch, selectFilter } from '../support/centers.js';
+import { captureAllStates } from '../support/consoles.js';
 
 test('center search', async ({ page }) => {
   const user = await createUser();
@@ -14,7 +16,7 @@ test('center search', async ({ page }) => {
   await captureScreen(page, 'centers/search');
 
   await tapButton(page, 'Open the full map');
-  await captureScreen(page, 'centers/map');
+  await captureAllStates(page, 'centers/map');
   await getButton(page, /centers? in/)
     .first()
     .dispatchEvent('click');
@@ -43,6 +45,17 @@ test('center search without a card', async ({ page }) => {
   await openCenterSearch(page, await createUser());
   await getButton(page, 'Search near me').waitFor();
   await captureScreen(page, 'centers/search-no-card');
+});
+
+test('center search before the list is imported', async ({ page }) => {
+  const user = await createUser();
+  await createCard(user);
+  await page.route(`${API_URL}/centers?*`, (route) =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await openCenterSearch(page, user);
+  await getText(page, 'No centers are listed yet').waitFor();
+  await captureScreen(page, 'centers/search-no-centers');
 });
 
 test('center detail', async ({ page }) => {

@@ -13,7 +13,7 @@ import {
   tapTab,
 } from '../support/app.js';
 import { captureQueryStates, captureScreen } from '../support/capture.js';
-import { createOffer, createPartner, createWorker } from '../support/consoles.js';
+import { captureAllStates, createOffer, createPartner, createWorker } from '../support/consoles.js';
 
 const NIGHT_POST = {
   title: '요양원 야간 전담',
@@ -40,6 +40,9 @@ test('job post editor', async ({ page }) => {
   await tapTab(page, 'Jobs');
   await getText(page, 'No open posts').waitFor();
   await captureScreen(page, 'job-posts/empty');
+  await tapRadio(page, 'Offers sent');
+  await captureScreen(page, 'job-posts/offers-empty');
+  await tapRadio(page, 'Open');
 
   await tapButton(page, 'Post a job');
   await getInput(page, 'Start time').fill('0900');
@@ -49,34 +52,44 @@ test('job post editor', async ({ page }) => {
   await getInput(page, 'Pay in won').fill('230만원');
   await tapButton(page, 'Publish');
   await captureScreen(page, 'job-posts/editor-invalid');
+  await captureQueryStates(page, 'job-posts/editor');
 });
 
 test("a center's posts and offers", async ({ page }) => {
   await openApp(page, (await createOfferHistory()).partner);
   await tapTab(page, 'Jobs');
   await getButton(page, /Awaiting reply/).waitFor();
-  await captureScreen(page, 'job-posts/list');
+  await captureAllStates(page, 'job-posts/list');
 
   await tapButton(page, /Awaiting reply/);
-  await captureScreen(page, 'job-posts/detail');
+  await captureAllStates(page, 'job-posts/detail');
+  await tapButton(page, 'Offers for this post');
+  await captureAllStates(page, 'job-posts/post-offers');
 
+  await tapButton(page, 'Back');
   await tapButton(page, 'Back');
   await tapRadio(page, 'Offers sent');
   await captureScreen(page, 'job-posts/offers');
 
   await tapButton(page, /Awaiting reply/);
-  await captureScreen(page, 'job-posts/offer-sent');
+  await captureAllStates(page, 'job-posts/offer-sent');
 
   await tapButton(page, 'Back');
   await tapButton(page, /Accepted/);
   await captureScreen(page, 'job-posts/offer-accepted');
+
+  await tapButton(page, /요양원 야간 전담/);
+  await tapButton(page, 'Close this post');
+  await tapButton(page, 'Close post');
+  await getButton(page, 'Post this job again').waitFor();
+  await captureScreen(page, 'job-posts/detail-closed');
 });
 
 test('worker search', async ({ page }) => {
   await openApp(page, await createUser('center', TEST_PHONES_BY_ROLE.center));
   await tapTab(page, 'Workers');
   await getButton(page, /이정숙/).waitFor();
-  await captureScreen(page, 'workers/list');
+  await captureAllStates(page, 'workers/list');
 
   await tapButton(page, 'Service');
   await tapRadio(page, 'Short stay');
@@ -87,7 +100,14 @@ test('worker search', async ({ page }) => {
 test('job list', async ({ page }) => {
   await openApp(page, await createWorker({ areas: ['52111'], visible: false }));
   await getButton(page, /₩/).first().waitFor();
-  await captureScreen(page, 'jobs/list');
+  await captureAllStates(page, 'jobs/list');
+
+  await tapRadio(page, 'All jobs');
+  await tapButton(page, 'Service');
+  await tapRadio(page, 'Short stay');
+  await getButton(page, 'See all jobs').waitFor();
+  await captureScreen(page, 'jobs/list-empty');
+  await tapRadio(page, 'For me');
 
   await getButton(page, /₩/).first().click();
   await captureScreen(page, 'jobs/detail');
@@ -99,10 +119,10 @@ test('worker detail', async ({ page }) => {
   await openApp(page, partner);
   await navigateTo(page, 'WorkerDetail', { resumeId: worker.resume.id });
   await getButton(page, /Awaiting reply/).waitFor();
-  await captureScreen(page, 'workers/detail');
+  await captureAllStates(page, 'workers/detail');
 
   await tapButton(page, 'Send an offer');
-  await captureScreen(page, 'workers/new-offer');
+  await captureAllStates(page, 'workers/new-offer');
 });
 
 test('résumé editor', async ({ page }) => {
@@ -134,18 +154,22 @@ test('résumé editor', async ({ page }) => {
   await captureScreen(page, 'resume/step-4');
   await tapButton(page, 'Next');
   await captureScreen(page, 'resume/step-5');
+  await captureQueryStates(page, 'resume/editor');
 });
 
 test("a care worker's offers and résumé", async ({ page }) => {
   const { partner, worker, sentOffer } = await createOfferHistory();
   await openApp(page, worker);
   await tapTab(page, 'Résumé');
-  await captureScreen(page, 'resume/overview');
+  await captureAllStates(page, 'resume/overview');
+  await tapButton(page, 'What centers see');
+  await captureAllStates(page, 'resume/preview');
+  await tapButton(page, 'Back');
   await tapTab(page, 'Offers');
   await captureScreen(page, 'jobs/offers');
 
   await tapButton(page, /Accepted/);
-  await captureScreen(page, 'jobs/offer-accepted');
+  await captureAllStates(page, 'jobs/offer-accepted');
 
   await tapButton(page, 'Back');
   await tapButton(page, /Please reply/);

@@ -1,8 +1,9 @@
 import { test } from '@playwright/test';
+import { API_URL } from '../support/addresses.js';
 import { createCard, createUser } from '../support/api.js';
 import { getButton, getText, navigateTo, openApp, tapButton, tapRadio } from '../support/app.js';
 import { captureQueryStates, captureScreen } from '../support/capture.js';
-import { createPartner, createRequestedMatch } from '../support/consoles.js';
+import { captureAllStates, createPartner, createRequestedMatch } from '../support/consoles.js';
 
 test('match request', async ({ page }) => {
   const { centerId } = await createPartner();
@@ -48,6 +49,19 @@ test('match detail', async ({ page }) => {
   await captureScreen(page, 'matches/detail-cancelled');
 });
 
+test('declined match', async ({ page }) => {
+  const partner = await createPartner();
+  const { family, match } = await createRequestedMatch(partner);
+  await partner.sendRequest('POST', `/matches/${match.id}/decline`);
+  // A match that is in the stored list has no loading, error or offline state.
+  await page.route(`${API_URL}/matches`, (route) => route.abort());
+  await openApp(page, family);
+  await navigateTo(page, 'MatchDetail', { matchId: match.id });
+  await getButton(page, 'Find other centers').waitFor();
+  await captureScreen(page, 'matches/detail-declined');
+  await captureQueryStates(page, 'matches/detail');
+});
+
 test("a center's requests", async ({ page }) => {
   const partner = await createPartner();
   await createRequestedMatch(partner, { grade: '3' });
@@ -64,7 +78,7 @@ test("a center's requests", async ({ page }) => {
   await captureScreen(page, 'requests/new');
 
   await tapButton(page, /^김순자/);
-  await captureScreen(page, 'requests/detail-requested');
+  await captureAllStates(page, 'requests/detail-requested');
 
   await tapButton(page, 'Accept');
   await tapButton(page, 'Accept request');

@@ -11,12 +11,17 @@ import {
   tapTab,
 } from '../support/app.js';
 import { captureQueryStates, captureScreen } from '../support/capture.js';
-import { createClaimant, createPartner, reviewClaim } from '../support/consoles.js';
+import {
+  captureAllStates,
+  createClaimant,
+  createPartner,
+  reviewClaim,
+} from '../support/consoles.js';
 
 test('claiming a center', async ({ page }) => {
   await openApp(page, await createUser('center'));
   await getButton(page, 'Find my center').waitFor();
-  await captureScreen(page, 'claims/invitation');
+  await captureAllStates(page, 'claims/invitation');
 
   await tapButton(page, 'Find my center');
   await captureScreen(page, 'claims/search-empty');
@@ -26,10 +31,10 @@ test('claiming a center', async ({ page }) => {
   await tapRadio(page, '전주시 완산구');
   await getInput(page, 'Search by name').fill('햇살');
   await getButton(page, /^햇살/).first().waitFor();
-  await captureScreen(page, 'claims/search');
+  await captureAllStates(page, 'claims/search');
 
   await getButton(page, /^햇살/).first().click();
-  await captureScreen(page, 'claims/form');
+  await captureAllStates(page, 'claims/form');
 
   await tapButton(page, 'Back');
   await tapButton(page, 'Register a new center');
@@ -58,15 +63,20 @@ test('center profile', async ({ page }) => {
   await openApp(page, partner);
   await tapTab(page, 'Profile');
   await getButton(page, 'Edit profile').waitFor();
-  await captureScreen(page, 'partners/profile');
+  await captureAllStates(page, 'partners/profile');
 
   await tapButton(page, 'Edit profile');
-  await captureScreen(page, 'partners/profile-editor');
+  await captureAllStates(page, 'partners/profile-editor');
 
   await tapButton(page, 'Back');
   await tapButton(page, /^Map pin/);
   await page.getByLabel('Map for placing the pin').click({ position: { x: 200, y: 140 } });
   await captureScreen(page, 'partners/pin');
+
+  await tapButton(page, 'Use my current location');
+  await getButton(page, 'Open phone settings').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'partners/pin-denied');
+  await captureQueryStates(page, 'partners/pin');
 });
 
 test("the operator's partners", async ({ page }) => {
@@ -81,5 +91,9 @@ test("the operator's partners", async ({ page }) => {
   await tapButton(page, 'Go back');
   await tapRadio(page, 'Approved');
   await captureScreen(page, 'partners/operator-approved');
+
+  await getInput(page, 'Search by name').fill('없는 이름');
+  await getButton(page, 'Clear search').waitFor();
+  await captureScreen(page, 'partners/operator-empty');
   await captureQueryStates(page, 'partners/operator');
 });
