@@ -85,8 +85,10 @@ test('upload and quality checks', async ({ page, context }) => {
   await captureScreen(page, 'voice/uploading');
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'voice/upload-failed');
+  await page.unroute(UPLOAD_PATTERN);
   await context.setOffline(true);
   await tapButton(page, 'Retry');
+  await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'voice/upload-offline');
   await context.setOffline(false);
 

@@ -110,6 +110,12 @@ test('does not record when the permission was revoked after the check began', as
   expect(adapters.recorder.microphone.startRecording).not.toHaveBeenCalled();
 });
 
+test('stops asking for a tap on Start once recording', async () => {
+  await startDescription();
+
+  expect(screen.queryByText(/Tap Start recording/)).toBeNull();
+});
+
 test('offers no reading aloud during recording', async () => {
   await startDescription();
 

@@ -23,7 +23,7 @@ export function ConsentStep({ cardId, onNext, onBack }) {
   // The checkbox is in the footer, so that large text cannot push it out of view.
   const footer = (
     <>
-      <Card spacing="rows">
+      <Card spacing="none" className="px-3 py-2">
         <FormField
           control={control}
           name="hasVoiceConsent"

@@ -8,8 +8,15 @@ import { useToday } from '@/hooks/useToday';
 import { useVoiceResults } from '@/hooks/useVoiceResults';
 import { formatCardSummary } from '@/locales/format';
 import { StepScreen } from '../StepScreen';
+import { TopicRows } from '../TopicRows';
 import { VoiceIllustration } from '../VoiceIllustration';
 import { UnfinishedVoiceChecks } from './UnfinishedVoiceChecks';
+
+const OVERVIEW_TOPICS = [
+  { messageKey: 'voice.overview.room', icon: 'ear', tone: 'blue' },
+  { messageKey: 'voice.overview.reading', icon: 'book', tone: 'amber' },
+  { messageKey: 'voice.overview.picture', icon: 'image', tone: 'green' },
+];
 
 /** "Myself" is the user without a card. A user who has a card of their own appears only once. */
 function listPersonOptions(t, { cards, cardId, today }) {
@@ -62,7 +69,9 @@ export function PersonStep({ cardId, onChange, onOpenDraft, onNext }) {
             onChange={onChange}
           />
         </View>
-      ) : null}
+      ) : (
+        <TopicRows topics={OVERVIEW_TOPICS} />
+      )}
       <Notice message={t('voice.notice')} />
       {results.some((result) => result.cardId === cardId) && (
         <Button

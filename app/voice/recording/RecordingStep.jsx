@@ -71,7 +71,7 @@ export function RecordingStep({ draftId, part, onClose }) {
   return (
     <StepScreen
       heading={showsHeading && t(`voice.parts.${part}.heading`)}
-      description={t(`voice.parts.${part}.description`)}
+      description={t(`voice.parts.${part}.${isMicrophoneActive ? 'reminder' : 'description'}`)}
       spokenText={spokenTextByPart[part]}
       progress={showsHeading && getProgress(part)}
       footer={controls}
