@@ -14,6 +14,7 @@ import {
   Text,
 } from '@/components';
 import { useDomainForm } from '@/hooks/useDomainForm';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { requestSignInCode } from '@/services/authService';
 import { useSettingsStore } from '@/stores/settingsStore';
 
@@ -21,8 +22,27 @@ function validatePhone({ phone }) {
   return collectFieldErrors({ phone: parseMobilePhone(phone) ? null : 'invalid_mobile_phone' });
 }
 
+function Introduction() {
+  const { t } = useTranslation();
+  return (
+    <Card className="grow justify-center">
+      <Illustration name="family" height={200} />
+      <View className="gap-2">
+        <Text variant="question" className="text-center">
+          {t('auth.tagline')}
+        </Text>
+        <Text variant="secondary" color="gray" className="text-center">
+          {t('auth.introduction')}
+        </Text>
+      </View>
+    </Card>
+  );
+}
+
+/** With large text, the phone field comes first, so that it is visible without scrolling. */
 export function WelcomeScreen({ navigation }) {
   const { t, i18n } = useTranslation();
+  const isStacked = useIsStackedLayout();
   const otherLanguage = i18n.language === 'ko' ? 'en' : 'ko';
   const { control, handleSubmit } = useDomainForm({
     defaultValues: { phone: '' },
@@ -57,17 +77,7 @@ export function WelcomeScreen({ navigation }) {
           onPress={() => useSettingsStore.setState({ language: otherLanguage })}
         />
       </View>
-      <Card className="grow justify-center">
-        <Illustration name="family" height={200} />
-        <View className="gap-2">
-          <Text variant="question" className="text-center">
-            {t('auth.tagline')}
-          </Text>
-          <Text variant="secondary" color="gray" className="text-center">
-            {t('auth.introduction')}
-          </Text>
-        </View>
-      </Card>
+      {!isStacked && <Introduction />}
       <Card>
         <FormField
           control={control}
@@ -78,6 +88,7 @@ export function WelcomeScreen({ navigation }) {
           onSubmitEditing={submitPhone}
         />
       </Card>
+      {isStacked && <Introduction />}
       <Button
         variant="text"
         label={t('privacy.title')}

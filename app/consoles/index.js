@@ -13,7 +13,6 @@ export { RecordScreen } from './RecordScreen';
 export { ResponseButtons } from './ResponseButtons';
 export { FactLine, FactRow, TitleRow } from './rows';
 export { useConfirmation } from './useConfirmation';
-export { useInsurerWebsite } from './useInsurerWebsite';
 export { useServerForm } from './useServerForm';
 export { useServerWrite } from './useServerWrite';
 export { WeekdayField } from './WeekdayField';

@@ -2,7 +2,6 @@ import { getEventEntryStatus } from '@naranhi/domain';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice, Notice, QueryState, Screen } from '@/components';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getEvent, joinEvent } from '@/services/eventService';
 import { queryClient } from '@/services/queryClient';
 import { EventFacts } from './EventFacts';
@@ -25,7 +24,6 @@ function EntryControls({ event }) {
     onSettled: () => void queryClient.invalidateQueries({ queryKey: ['events'] }),
     onSuccess: (joinedEvent) => queryClient.setQueryData(['events', event.id], joinedEvent),
   });
-  useAnnouncement(statusText);
 
   if (statusText) return <Notice role="status" title={statusText} {...NOTICES_BY_STATUS[status]} />;
   return (

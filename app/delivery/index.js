@@ -1,5 +1,6 @@
 import { DecisionScreen } from './followUp/DecisionScreen';
 import { DoctorNoteScreen } from './followUp/DoctorNoteScreen';
+import { ApplicantNameBadge, CardNameBadge } from './notificationSubjects';
 import { BranchNumberEditorScreen } from './operator/BranchNumberEditorScreen';
 import { BranchNumbersScreen } from './operator/BranchNumbersScreen';
 import { FaxesScreen } from './operator/FaxesScreen';
@@ -7,12 +8,12 @@ import { ApplicationStatusScreen } from './status/ApplicationStatusScreen';
 
 function defineStatusNotification(icon, tone) {
   const getRoute = ({ targetId }) => ['ApplicationStatus', { applicationId: targetId }];
-  return { role: 'family', icon, tone, getRoute };
+  return { role: 'family', icon, tone, getRoute, Subject: ApplicantNameBadge };
 }
 
 function defineRenewalNotification(tone) {
   const getRoute = ({ targetId }) => ['CardDetail', { cardId: targetId }];
-  return { role: 'family', icon: 'refresh', tone, getRoute };
+  return { role: 'family', icon: 'refresh', tone, getRoute, Subject: CardNameBadge };
 }
 
 export const deliveryFeature = {

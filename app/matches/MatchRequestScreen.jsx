@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen } from '@/components';
+import { Screen } from '@/components';
 import { useCards, useSelectedCard } from '@/hooks/useCards';
 import { useCenter } from '@/hooks/useCenter';
+import { NoCardState } from '../cards/NoCardState';
 import { RecordScreen } from '../consoles';
 import { MatchRequestForm } from './MatchRequestForm';
 
-export function MatchRequestScreen({ navigation, route }) {
+export function MatchRequestScreen({ route }) {
   const { centerId, cardId } = route.params;
   const { t } = useTranslation();
   const centerQuery = useCenter(centerId);
@@ -19,15 +20,9 @@ export function MatchRequestScreen({ navigation, route }) {
   if (cardsQuery.data.length === 0) {
     return (
       <Screen title={title}>
-        <EmptyState
-          illustration="family"
+        <NoCardState
           title={t('matches.noCardTitle')}
           description={t('matches.noCardDescription')}
-          action={{
-            icon: 'add',
-            label: t('cards.add'),
-            onPress: () => navigation.navigate('CardEditor'),
-          }}
         />
       </Screen>
     );

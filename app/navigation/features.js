@@ -19,7 +19,8 @@ import { voiceFeature } from '../voice';
 /**
  * A feature declares any of:
  * - `screens` and `tabScreens`: components by route name;
- * - `notificationTypes`: `{ role, icon, tone, getRoute(notification) }` by notification type;
+ * - `notificationTypes`: `{ role, icon, tone, getRoute(notification), Subject? }` by notification
+ *   type, where `<Subject targetId>` names the person that the record is about;
  * - `SessionEffects`: a component that stays mounted while the user is signed in.
  */
 const features = [

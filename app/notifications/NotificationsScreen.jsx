@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge, Button, Card, EmptyState, ListRow, ListScreen, Text } from '@/components';
 import { useNotificationTypes } from '@/contexts/NotificationTypesContext';
 import { useToast } from '@/contexts/ToastContext';
+import { useAccount } from '@/hooks/useAccount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { formatDateTime } from '@/locales/format';
 import { listNotifications, markAllNotificationsRead } from '@/services/notificationService';
@@ -12,9 +13,10 @@ import { useOpenNotification } from './useOpenNotification';
 
 function NotificationItem({ notification, onPress }) {
   const { t } = useTranslation();
-  const { type, params, createdAt, readAt } = notification;
+  const { type, targetId, params, createdAt, readAt } = notification;
+  const account = useAccount();
   // A newer server can send a type that this release does not know.
-  const { icon = 'notifications', tone } = useNotificationTypes()[type] ?? {};
+  const { icon = 'notifications', tone, role, Subject } = useNotificationTypes()[type] ?? {};
   const getText = (key) =>
     t([`notificationTypes.${type}.${key}`, `notificationTypes.unknown.${key}`], params);
 
@@ -28,6 +30,7 @@ function NotificationItem({ notification, onPress }) {
         onPress={onPress}
       >
         <View className="flex-row flex-wrap items-center gap-2 pt-1">
+          {Subject && role === account.role && <Subject targetId={targetId} />}
           {!readAt && <Badge tone="rose" label={t('notifications.unread')} />}
           <Text variant="caption" color="gray">
             {formatDateTime(createdAt)}

@@ -2,8 +2,8 @@ import { formatPhone } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ButtonRow, Card, Divider, Icon, ListRow } from '@/components';
+import { useInsurerWebsite } from '@/hooks/useInsurerWebsite';
 import { usePhoneCall } from '@/hooks/usePhoneCall';
-import { useInsurerWebsite } from '../consoles';
 import { ClaimReason, ClaimSummary } from './ClaimSummary';
 
 function CallRow({ title, phone }) {

@@ -3,9 +3,8 @@ import { getSampleCenterId } from '../../server/dev/fixtures/sampleCenters.js';
 import { API_URL } from '../support/addresses.js';
 import { createCard, createUser } from '../support/api.js';
 import { getButton, getText, navigateTo, openApp, tapButton, tapRadio } from '../support/app.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
 import { openCenterSearch, selectFilter } from '../support/centers.js';
-import { captureAllStates } from '../support/consoles.js';
 
 test('center search', async ({ page }) => {
   const user = await createUser();

@@ -12,8 +12,8 @@ import {
   tapRadio,
   tapTab,
 } from '../support/app.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
-import { captureAllStates, createOffer, createPartner, createWorker } from '../support/consoles.js';
+import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
+import { createOffer, createPartner, createWorker } from '../support/consoles.js';
 
 const NIGHT_POST = {
   title: '요양원 야간 전담',

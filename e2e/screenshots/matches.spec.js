@@ -2,8 +2,8 @@ import { test } from '@playwright/test';
 import { API_URL } from '../support/addresses.js';
 import { createCard, createUser } from '../support/api.js';
 import { getButton, getText, navigateTo, openApp, tapButton, tapRadio } from '../support/app.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
-import { captureAllStates, createPartner, createRequestedMatch } from '../support/consoles.js';
+import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
+import { createPartner, createRequestedMatch } from '../support/consoles.js';
 
 test('match request', async ({ page }) => {
   const { centerId } = await createPartner();

@@ -10,13 +10,8 @@ import {
   tapRadio,
   tapTab,
 } from '../support/app.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
-import {
-  captureAllStates,
-  createClaimant,
-  createPartner,
-  reviewClaim,
-} from '../support/consoles.js';
+import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
+import { createClaimant, createPartner, reviewClaim } from '../support/consoles.js';
 
 test('claiming a center', async ({ page }) => {
   await openApp(page, await createUser('center'));

@@ -90,3 +90,12 @@ export async function captureQueryStates(page, name) {
     page.getByRole('heading', { name: 'No connection' }),
   );
 }
+
+/** Saves the screen's content and its query states, then reloads its data for the next step. */
+export async function captureAllStates(page, name) {
+  await captureScreen(page, name);
+  await captureQueryStates(page, name);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(false);
+  await page.evaluate(() => globalThis.preview.queryClient.resetQueries());
+}

@@ -3,7 +3,6 @@ import { buildJobPostFields, buildResumeFields } from '../../server/dev/fixtures
 import { buildMatchFields, buildRegistrationFields } from '../../server/dev/fixtures/matches.js';
 import { createCard, createUser } from './api.js';
 import { tapButton } from './app.js';
-import { captureQueryStates, captureScreen } from './capture.js';
 
 // 익산시, so that the lists of 전주시 hold only the seeded samples.
 const HIRING_AREA = '52140';
@@ -70,13 +69,4 @@ export async function createOffer(partner, worker, postOverrides) {
 export async function openNotification(page, title) {
   await tapButton(page, /^Notifications/);
   await tapButton(page, new RegExp(title));
-}
-
-/** Saves the screen's content and its query states, then reloads its data for the next step. */
-export async function captureAllStates(page, name) {
-  await captureScreen(page, name);
-  await captureQueryStates(page, name);
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await page.context().setOffline(false);
-  await page.evaluate(() => globalThis.preview.queryClient.resetQueries());
 }

@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { deliveryFeature } from '@/app/delivery';
 import { NotificationsScreen } from '@/app/notifications/NotificationsScreen';
 import { NotificationTypesProvider } from '@/contexts/NotificationTypesContext';
-import { buildAccount } from '../support/fixtures';
+import { APPLICATION_ID, buildApplication } from '../support/applications';
+import { buildAccount, buildCard } from '../support/fixtures';
 import { buildList } from '../support/mockApi';
 import { renderScreen } from '../support/renderScreen';
 
 const notificationTypes = {
+  ...deliveryFeature.notificationTypes,
   sample: { role: 'family', getRoute: ({ targetId }) => ['Record', { id: targetId }] },
 };
 const notification = {
@@ -50,4 +53,18 @@ test("names the role to switch to for another role's notification", async () => 
   await openNotificationAs('worker');
 
   expect(screen.getByText(/switch to “Family”/)).toBeOnTheScreen();
+});
+
+test('names the person whose application a notification is about', async () => {
+  await renderScreen(Inbox, {
+    handlers: {
+      'GET /notifications': buildList([
+        { ...notification, type: 'applicationSent', targetId: APPLICATION_ID },
+      ]),
+      'GET /applications': buildList([buildApplication({ cardId: 'card-2' })]),
+      'GET /cards': buildList([buildCard(), buildCard({ id: 'card-2', name: '박영호' })]),
+    },
+  });
+
+  expect(await screen.findByText('박영호')).toBeOnTheScreen();
 });

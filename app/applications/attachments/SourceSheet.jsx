@@ -5,7 +5,7 @@ import { Button, ErrorNotice, ListRow, Notice, Sheet } from '@/components';
 import { foregroundColors } from '@/constants/theme';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useSession } from '@/contexts/SessionContext';
-import { useAnnouncedError } from '@/hooks/useAnnouncedError';
+import { getErrorMessage } from '@/locales/errorMessages';
 import { enqueuePickedFiles } from './uploadQueue';
 
 const SOURCES = [
@@ -22,7 +22,7 @@ function CameraPermissionNotice({ error }) {
       role="alert"
       tone="amber"
       icon="lock-closed"
-      title={useAnnouncedError(error)}
+      title={getErrorMessage(error, t)}
       message={t('attachments.cameraPermissionHelp')}
     >
       <Button variant="inverse" label={t('common.openSettings')} onPress={linking.openSettings} />

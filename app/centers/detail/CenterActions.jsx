@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components';
-import { CallButton, useInsurerWebsite } from '../../consoles';
+import { useInsurerWebsite } from '@/hooks/useInsurerWebsite';
+import { CallButton } from '../../consoles';
 import { useOpenMatch } from '../../matches/useOpenMatch';
 
 function ContactButton({ phone, variant }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '@/components';
-import { useInsurerWebsite } from '../../consoles';
+import { useInsurerWebsite } from '@/hooks/useInsurerWebsite';
 import { RADIUS_OPTIONS_KM } from './filters';
 
 export function NoOriginState({ origin }) {

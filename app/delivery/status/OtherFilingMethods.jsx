@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Divider, Heading, ListRow } from '@/components';
 import { INSURER_PHONE } from '@/constants/phoneNumbers';
-import { useAdapters } from '@/contexts/AdaptersContext';
-import { useToast } from '@/contexts/ToastContext';
+import { useInsurerWebsite } from '@/hooks/useInsurerWebsite';
 import { usePhoneCall } from '@/hooks/usePhoneCall';
-
-const INSURER_WEBSITE_URL = 'https://www.longtermcare.or.kr';
 
 export function OtherFilingMethods({ delivery }) {
   const { t } = useTranslation();
-  const { linking } = useAdapters();
-  const { showError } = useToast();
+  const openInsurerWebsite = useInsurerWebsite();
   const callPhone = usePhoneCall();
   const callKey =
     delivery.failureReason === 'outcomeUnknown' ? 'askDescription' : 'callDescription';
@@ -43,7 +39,7 @@ export function OtherFilingMethods({ delivery }) {
             role="link"
             title={t('delivery.otherMethods.onlineTitle')}
             description={t('delivery.otherMethods.onlineDescription')}
-            onPress={() => linking.openUrl(INSURER_WEBSITE_URL).catch(showError)}
+            onPress={openInsurerWebsite}
           />
         </>
       )}
