@@ -12,17 +12,13 @@ CREATE FUNCTION build_search_query(terms text[]) RETURNS tsquery
 IMMUTABLE PARALLEL SAFE
 RETURN replace(array_to_tsvector(terms)::text, ' ', '&')::tsquery;
 
-DROP INDEX centers_position, centers_partner_position, centers_open_position, centers_name_length;
+DROP INDEX centers_position, centers_name_length;
 ALTER TABLE centers
   DROP COLUMN search_terms,
-  -- One term for each filter value that the center satisfies.
+  -- One term for each name, type, rating and district filter that the center satisfies.
   ADD COLUMN search_vector tsvector GENERATED ALWAYS AS (array_to_tsvector(
     list_bigrams(fold_name(name)) || string_to_array(fold_name(name), NULL)
-    || types || list_rating_terms(rating) || array_remove(ARRAY[
-      'region:' || region_code,
-      CASE WHEN is_partner THEN 'is:partner' END,
-      CASE WHEN open_slots > 0 THEN 'is:open' END
-    ], NULL)
+    || types || list_rating_terms(rating) || ARRAY['region:' || region_code]
   )) STORED;
 DROP FUNCTION list_ngrams;
 

@@ -11,26 +11,35 @@ function convertDistanceToChord(distanceMeters) {
   return EARTH_DIAMETER_METERS * Math.sin(distanceMeters / EARTH_DIAMETER_METERS);
 }
 
-/** `bindValue` adds a value to the statement and returns its placeholder. */
-function buildConditions(filters, bindValue) {
-  const { partnerOnly, openSlotsOnly, type, minRating, name, regionCode } = filters;
-  const words = (name?.match(/\S+/g) ?? []).map((word) => `fold_name(${bindValue(word)})`);
+/**
+ * Returns the condition on `search_vector`, or null if there is no term. Its subquery hides the
+ * terms from the planner, which would take them as independent and underestimate the matches.
+ */
+function buildTermCondition({ type, minRating, regionCode }, words, bindValue) {
   const terms = [
     type,
     minRating && `min:${minRating}`,
     regionCode && `region:${regionCode}`,
-    partnerOnly && 'is:partner',
-    openSlotsOnly && 'is:open',
   ].filter(Boolean);
   const termArrays = words.map((word) => `list_bigrams(${word})`);
   if (terms.length > 0) termArrays.push(`${bindValue(terms)}::text[]`);
+  if (termArrays.length === 0) return null;
+  return `search_vector @@ (SELECT build_search_query(${termArrays.join(' || ')}))`;
+}
+
+/** `bindValue` adds a value to the statement and returns its placeholder. */
+function buildConditions(filters, bindValue) {
+  const { partnerOnly, openSlotsOnly, name } = filters;
+  const words = (name?.match(/\S+/g) ?? []).map((word) => `fold_name(${bindValue(word)})`);
+  const termCondition = buildTermCondition(filters, words, bindValue);
+  const hasPartialIndex = partnerOnly || openSlotsOnly;
 
   return [
     'NOT is_hidden',
-    // The subquery hides the terms from the planner, which would take them as independent,
-    // underestimate the matches of a common word, and sort them all instead of scanning in order.
-    termArrays.length > 0 &&
-      `search_vector @@ (SELECT build_search_query(${termArrays.join(' || ')}))`,
+    partnerOnly && 'is_partner',
+    openSlotsOnly && 'open_slots > 0',
+    // IS TRUE makes the terms a plain filter, so that the much smaller partial index is scanned.
+    termCondition && (hasPartialIndex ? `(${termCondition}) IS TRUE` : termCondition),
     // A name can have all bigrams of a word without containing the word.
     ...words.map((word) => `strpos(folded_name, (SELECT ${word})) <> 0`),
   ].filter(Boolean);
@@ -39,6 +48,7 @@ function buildConditions(filters, bindValue) {
 /**
  * Selects `columns` and `sort_key` of the first `centerCount` matches after the row `after`.
  * An index orders by `sortKey` alone, and many centers share one, so WITH TIES completes the last.
+ * The planner takes a count in a subquery as a tenth of the matches, so it always scans in order.
  */
 function buildOrderedQuery(filters, { columns, centerCount, sortKey, after, bindValue }) {
   const conditions = buildConditions(filters, bindValue);
@@ -47,7 +57,7 @@ function buildOrderedQuery(filters, { columns, centerCount, sortKey, after, bind
   }
   return `
     SELECT ${columns}, ${sortKey} AS sort_key FROM centers WHERE ${conditions.join(' AND ')}
-    ORDER BY sort_key FETCH FIRST ${centerCount} ROWS WITH TIES`;
+    ORDER BY sort_key FETCH FIRST (SELECT ${centerCount}) ROWS WITH TIES`;
 }
 
 function createBindings() {

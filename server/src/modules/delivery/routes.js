@@ -16,28 +16,20 @@ export default async function registerDeliveryRoutes(app) {
   app.post(
     '/applications/:id/send',
     allowRoles(['family'], schemas.sendApplication),
-    async (request) => {
-      await sendApplication(dependencies, getApplicationKey(request), request.body.packetId);
-      return getDelivery(dependencies, getApplicationKey(request));
-    },
+    async (request) =>
+      sendApplication(dependencies, getApplicationKey(request), request.body.packetId),
   );
 
   app.post(
     '/applications/:id/retry',
     allowRoles(['family'], schemas.retryDelivery),
-    async (request) => {
-      await retryDelivery(dependencies, getApplicationKey(request));
-      return getDelivery(dependencies, getApplicationKey(request));
-    },
+    async (request) => retryDelivery(dependencies, getApplicationKey(request)),
   );
 
   app.post(
     '/applications/:id/return-to-draft',
     allowRoles(['family'], schemas.returnToDraft),
-    async (request) => {
-      await returnToDraft(dependencies, getApplicationKey(request));
-      return getDelivery(dependencies, getApplicationKey(request));
-    },
+    async (request) => returnToDraft(dependencies, getApplicationKey(request)),
   );
 
   app.get('/faxes', allowRoles(['operator'], schemas.listFaxes), async (request) =>

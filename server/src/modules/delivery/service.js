@@ -59,9 +59,17 @@ export async function getDelivery({ database, config }, key) {
   };
 }
 
+/** Returns the changed delivery. It is read before the commit, which wakes the job worker. */
+function changeAndGetDelivery(dependencies, key, callback) {
+  return changeOwnedDelivery(dependencies.database, key, async (transaction, delivery) => {
+    await callback(transaction, delivery);
+    return getDelivery({ ...dependencies, database: transaction }, key);
+  });
+}
+
 /** Repeating the request with the same `packetId` changes nothing. */
 export function sendApplication(dependencies, key, packetId) {
-  return changeOwnedDelivery(dependencies.database, key, async (transaction, delivery) => {
+  return changeAndGetDelivery(dependencies, key, async (transaction, delivery) => {
     if (delivery.packetId === packetId) return;
     assertStatus(delivery, ['draft']);
 
@@ -85,15 +93,15 @@ export async function requeueFailedDelivery(dependencies, transaction, delivery)
 }
 
 export function retryDelivery(dependencies, key) {
-  return changeOwnedDelivery(dependencies.database, key, (transaction, delivery) =>
+  return changeAndGetDelivery(dependencies, key, (transaction, delivery) =>
     requeueFailedDelivery(dependencies, transaction, delivery),
   );
 }
 
-export function returnToDraft({ database, clock }, key) {
-  return changeOwnedDelivery(database, key, async (transaction, delivery) => {
+export function returnToDraft(dependencies, key) {
+  return changeAndGetDelivery(dependencies, key, async (transaction, delivery) => {
     if (delivery.status === 'draft') return;
     assertStatus(delivery, ['queued', 'failed']);
-    await repository.resetToDraft(transaction, { ...key, updatedAt: clock.now() });
+    await repository.resetToDraft(transaction, { ...key, updatedAt: dependencies.clock.now() });
   });
 }
