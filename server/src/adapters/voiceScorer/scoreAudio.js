@@ -1,5 +1,6 @@
 import { estimateVoiceBand, READING_PASSAGES, VOICE_METHOD } from '@naranhi/domain';
 import { measureSpan } from './intervals.js';
+import { mapLongestFirst } from './partOrder.js';
 import { findFailure, SPEECH_CHECKS } from './qualityChecks.js';
 
 const findPart = (parts, name) => parts.find((part) => part.name === name);
@@ -34,8 +35,8 @@ export async function scoreAudio(audio, runTask) {
   const { failure: decodingFailure, decodedParts, gainDb } = await runTask('decodeParts', audio);
   if (decodingFailure) return { failure: decodingFailure };
 
-  const parts = await Promise.all(
-    decodedParts.map((decodedPart) => runTask('analyzeDecodedPart', { decodedPart, gainDb })),
+  const parts = await mapLongestFirst(decodedParts, (decodedPart) =>
+    runTask('analyzeDecodedPart', { decodedPart, gainDb }),
   );
   const failure = findFailure(SPEECH_CHECKS, parts, audio.language);
   return failure ? { failure } : buildResult(parts, audio.language);

@@ -4,6 +4,7 @@ import { Piscina } from 'piscina';
 import { decodeAudio } from './decoder.js';
 import { SAMPLE_RATE } from './frames.js';
 import { analyzePart, calculateDetectorGainDb } from './partAnalysis.js';
+import { mapLongestFirst } from './partOrder.js';
 import { DECODING_CHECKS, findFailure } from './qualityChecks.js';
 import { loadSpeechDetector } from './speechDetector.js';
 
@@ -23,8 +24,9 @@ async function decodePart(name, bytes) {
  * part, so the room is judged relative to the speaker.
  */
 export async function decodeParts(audio) {
-  const decodedParts = await Promise.all(
-    VOICE_PARTS.filter((name) => audio[name]).map((name) => decodePart(name, audio[name])),
+  const decodedParts = await mapLongestFirst(
+    VOICE_PARTS.filter((name) => audio[name]),
+    (name) => decodePart(name, audio[name]),
   );
   const failure = findFailure(DECODING_CHECKS, decodedParts);
   if (failure) return { failure };
