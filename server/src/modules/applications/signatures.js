@@ -25,11 +25,12 @@ function getImageError(dataUrl) {
   );
 }
 
-/** Returns the field errors of the images in `signatures` that `storedSignatures` lacks. */
-export async function validateNewSignatures(signatures, storedSignatures) {
-  const entries = SIGNERS.filter(
-    (signer) => signatures[signer] && signatures[signer] !== storedSignatures[signer],
-  ).map(async (signer) => [`signatures.${signer}`, await getImageError(signatures[signer])]);
+/** Returns the field errors of the images in `signatures`. Never rejects. */
+export async function validateSignatureImages(signatures = {}) {
+  const entries = SIGNERS.filter((signer) => signatures[signer]).map(async (signer) => [
+    `signatures.${signer}`,
+    await getImageError(signatures[signer]),
+  ]);
   return collectFieldErrors(Object.fromEntries(await Promise.all(entries)));
 }
 
