@@ -14,6 +14,19 @@ import validation from './plugins/validation.js';
 // Long enough for the largest upload on a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 600_000;
 
+// The API serves no HTML, and helmet rebuilds each enabled header on every request.
+const HELMET_OPTIONS = {
+  contentSecurityPolicy: false,
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xPoweredBy: false,
+  xXssProtection: false,
+};
+
 /** A phone's HTTP cache is unencrypted and outlives a sign-out, so no response may enter it. */
 async function forbidCaching(_request, reply) {
   reply.header('cache-control', 'no-store');
@@ -34,8 +47,7 @@ export function buildApp({ config, logger = createLogger(config), ...adapters })
   app.decorate('dependencies', { config, logger, cipher, ...adapters });
 
   app.addHook('onRequest', forbidCaching);
-  // The API serves no HTML, and helmet would rebuild the content security policy on every request.
-  app.register(helmet, { contentSecurityPolicy: false });
+  app.register(helmet, HELMET_OPTIONS);
   app.register(multipart);
   app.register(validation);
   app.register(errorHandling);

@@ -144,3 +144,23 @@ test('reports an SMS gateway failure as sms_unavailable', async (context) => {
 
   assert.equal((await requestCode(generatePhone())).json().code, 'sms_unavailable');
 });
+
+test('concurrent requests each resolve to the user of their own token', async () => {
+  const [firstClient, signedOutClient, secondClient] = [
+    await server.createClient(),
+    await server.createClient(),
+    await server.createClient(),
+  ];
+  await signedOutClient.delete('/auth/session');
+
+  const responses = await Promise.all(
+    [secondClient, signedOutClient, firstClient, secondClient].map((client) =>
+      client.get('/account'),
+    ),
+  );
+
+  assert.deepEqual(
+    responses.map((response) => response.json().id ?? response.statusCode),
+    [secondClient.account.id, 401, firstClient.account.id, secondClient.account.id],
+  );
+});

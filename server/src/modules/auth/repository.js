@@ -33,12 +33,17 @@ export async function insertSession(database, { tokenHash, userId, expiresAt }) 
   );
 }
 
-export function findSessionUser(database, { tokenHash, now }) {
-  return database.queryRow(
-    `SELECT users.id, users.phone, users.role, sessions.id AS session_id
-     FROM sessions JOIN users ON users.id = sessions.user_id
-     WHERE sessions.token_hash = $1 AND sessions.expires_at > $2`,
-    [tokenHash, now],
+/**
+ * `tokenNumber` is the position of the session's hash in `tokenHashes`, counted from 1. The
+ * subquery hides the array's length, or PostgreSQL would plan the statement again on every call.
+ */
+export function listSessionUsers(database, { tokenHashes, now }) {
+  return database.queryRows(
+    `SELECT token_number, users.id, users.phone, users.role, sessions.id AS session_id
+     FROM unnest((SELECT $1::bytea[])) WITH ORDINALITY AS tokens (token_hash, token_number)
+     JOIN sessions USING (token_hash) JOIN users ON users.id = sessions.user_id
+     WHERE sessions.expires_at > $2`,
+    [tokenHashes, now],
   );
 }
 

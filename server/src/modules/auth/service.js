@@ -61,9 +61,13 @@ export async function createSession({ database, clock }, userId) {
   return token;
 }
 
-export function findUserByToken({ database, clock }, token) {
-  return repository.findSessionUser(database, {
-    tokenHash: hashToken(token),
+/** Returns the user of each of `tokens`, or null for a token without a current session. */
+export async function findUsersByTokens({ database, clock }, tokens) {
+  const rows = await repository.listSessionUsers(database, {
+    tokenHashes: tokens.map(hashToken),
     now: clock.now(),
   });
+  const users = tokens.map(() => null);
+  for (const { tokenNumber, ...user } of rows) users[tokenNumber - 1] = user;
+  return users;
 }
