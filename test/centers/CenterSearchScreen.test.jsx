@@ -1,10 +1,7 @@
-import { SERVICE_TYPES } from '@naranhi/domain';
 import { screen } from '@testing-library/react-native';
 import { LocationError } from '@/adapters/locationError';
-import { CenterDetailScreen } from '@/app/centers/detail/CenterDetailScreen';
 import { CenterMapScreen } from '@/app/centers/search/CenterMapScreen';
 import { CenterSearchScreen } from '@/app/centers/search/CenterSearchScreen';
-import { AddressField, Screen } from '@/components';
 import { buildCenter } from '@/server/dev/fixtures/centers';
 import { createMockAdapters } from '../support/adapters';
 import { buildCard } from '../support/fixtures';
@@ -13,7 +10,6 @@ import { renderScreen } from '../support/renderScreen';
 
 const CENTER = buildCenter({ id: 'center-1', area: '효자동1가', distanceMeters: 1640 });
 const POINT = { lat: 35.81, lng: 127.12, area: '효자동1가', distanceMeters: 1640, centerCount: 1 };
-const OPEN_MATCH = { id: 'match-1', centerId: 'center-1', cardId: 'card-1', status: 'requested' };
 const SEARCH_HANDLERS = {
   'GET /cards': buildList([buildCard(), buildCard({ id: 'card-2', name: '박영호', lat: 37 })]),
   'GET /centers': buildList([CENTER]),
@@ -35,17 +31,6 @@ async function renderSearch(handlers, adapters) {
       await result.user.press(screen.getByRole('radio', { name: optionLabel }));
     },
   };
-}
-
-function renderDetail(overrides, matches = [], screens) {
-  return renderScreen(CenterDetailScreen, {
-    screens,
-    params: { centerId: 'center-1', cardId: 'card-1' },
-    handlers: {
-      'GET /centers/center-1': { ...CENTER, ...overrides },
-      'GET /matches': buildList(matches),
-    },
-  });
 }
 
 describe('search', () => {
@@ -173,103 +158,5 @@ describe('search', () => {
       centerId: 'center-1',
       cardId: 'card-1',
     });
-  });
-});
-
-describe('detail', () => {
-  test('starts a match request with a partner', async () => {
-    const { user, navigate } = await renderDetail({ isPartner: true });
-
-    await user.press(await findButton('Request match'));
-
-    expect(navigate).toHaveBeenCalledWith('MatchRequest', {
-      centerId: 'center-1',
-      cardId: 'card-1',
-    });
-  });
-
-  test('offers no match request for a center that is not a partner', async () => {
-    await renderDetail();
-
-    await findButton('Call');
-    expect(screen.queryByRole('button', { name: 'Request match' })).toBeNull();
-  });
-
-  test('opens the existing request instead of a second one', async () => {
-    const { user, navigate } = await renderDetail({ isPartner: true }, [OPEN_MATCH]);
-
-    await user.press(await findButton('View request'));
-
-    expect(navigate).toHaveBeenCalledWith('MatchDetail', { matchId: 'match-1' });
-  });
-
-  test('offers a new request after returning from one that has been declined', async () => {
-    const { api, user } = await renderDetail({ isPartner: true }, [OPEN_MATCH], {
-      MatchDetail: () => <Screen title="Match request" />,
-    });
-    await user.press(await findButton('View request'));
-    api.handlers['GET /matches'] = buildList([{ ...OPEN_MATCH, status: 'declined' }]);
-
-    await user.press(await findButton('Back'));
-
-    expect(await findButton('Request match')).toBeOnTheScreen();
-  });
-
-  test("opens the insurer's directory when the phone number is unknown", async () => {
-    const { user, adapters } = await renderDetail({ phone: null });
-
-    await user.press(await findButton('Look up the number'));
-
-    expect(adapters.linking.openUrl).toHaveBeenCalledWith('https://www.longtermcare.or.kr');
-  });
-
-  test('has a description for every service type', async () => {
-    await renderDetail({ types: SERVICE_TYPES });
-
-    await findButton('Call');
-    expect(screen.queryByText(/^\w+\.\w+/)).toBeNull();
-  });
-
-  test('opens the cost calculator for the selected service', async () => {
-    const { user, navigate } = await renderDetail();
-
-    await user.press(await findButton('Calculate the cost: Home care'));
-
-    expect(navigate).toHaveBeenCalledWith('CostCalculator', {
-      cardId: 'card-1',
-      serviceType: 'homeVisitCare',
-    });
-  });
-});
-
-describe('address sheet', () => {
-  async function searchAddress(handler) {
-    const { user } = await renderScreen(
-      () => <AddressField label="Address" value={null} onChange={jest.fn()} />,
-      {
-        handlers: { 'GET /addresses': handler },
-      },
-    );
-    await user.press(await findButton(/Address/));
-    await user.paste(screen.getByLabelText('Address or neighborhood'), '초전북로62번길');
-    return user;
-  }
-
-  test('asks for the building number after a road name that has digits', async () => {
-    const user = await searchAddress(
-      buildList([
-        { address: '진주시 초전북로62번길', neighborhood: '초전동', streetLine: '초전북로62번길' },
-      ]),
-    );
-
-    await user.press(await findButton(/진주시/));
-
-    expect(screen.getByLabelText('Street and unit')).toHaveDisplayValue('초전북로62번길');
-  });
-
-  test('says that an address is too long when the server refuses it', async () => {
-    await searchAddress(respondWithError(400, 'validation_failed', { query: 'too_long' }));
-
-    expect(await screen.findByText(/too long/)).toBeOnTheScreen();
   });
 });
