@@ -48,7 +48,15 @@ function createQueryable(connection) {
 }
 
 export function createDatabase({ databaseUrl }, logger) {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    // An idle connection stays open, because a new one must load the catalog and prepare each
+    // statement again. TCP keepalive stops a firewall from dropping it silently.
+    idleTimeoutMillis: 0,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 60_000,
+  });
 
   // Without these listeners, a dropped connection would terminate the process.
   const logConnectionError = (error) => logger.warn({ err: error }, 'Database connection failed');
