@@ -12,7 +12,7 @@ import { locateAddress } from '../addresses/service.js';
 import { lockCard } from '../cards/repository.js';
 import * as repository from './repository.js';
 import { assertEditable, decryptApplication } from './service.js';
-import { reconcileSignatures, validateSignatureImages } from './signatures.js';
+import { reconcileSignatures } from './signatures.js';
 
 export const MAX_DRAFT_COUNT = 100;
 
@@ -91,8 +91,6 @@ function buildContentColumns(cipher, draft, storedDraft) {
 
 export function saveDraft(dependencies, { applicationId, ownerId, fields }) {
   const { database, cipher, clock } = dependencies;
-  // The images decode on other threads while the rows are locked and read.
-  const imageErrorsPromise = validateSignatureImages(fields.signatures);
   return database.runTransaction(async (transaction) => {
     const transactionDependencies = { ...dependencies, database: transaction };
     const card = await lockCard(transaction, { cardId: fields.cardId, ownerId });
@@ -102,7 +100,6 @@ export function saveDraft(dependencies, { applicationId, ownerId, fields }) {
     const draft = applyFields(storedDraft, fields);
     assertValid(validateType(draft, storedDraft, card));
     await assertRoutableAddresses(transactionDependencies, draft, storedDraft);
-    assertValid(await imageErrorsPromise);
 
     const row = await repository.upsertDraft(transaction, {
       ...draft,

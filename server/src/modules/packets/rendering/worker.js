@@ -11,21 +11,22 @@ import { embedFonts, isPrintable } from './fonts.js';
 import { FORM_PAGE_LAYOUTS } from './formLayout.js';
 import { convertSignature } from './signatureImage.js';
 
-async function convertSignatures(signatures) {
-  const signaturePngs = {};
-  for (const [signer, dataUrl] of Object.entries(signatures)) {
-    signaturePngs[signer] = await convertSignature(dataUrl);
-  }
-  return signaturePngs;
+/** Returns `{ signer, png }` or `{ signer, errorCode }` for each of `signatures`. */
+function convertSignatures(signatures) {
+  const conversions = Object.entries(signatures).map(async ([signer, dataUrl]) => ({
+    signer,
+    ...(await convertSignature(dataUrl)),
+  }));
+  return Promise.all(conversions);
 }
 
-function findFieldErrors({ texts, signaturePngs }) {
+function findFieldErrors(texts, signatures) {
   const fieldErrors = {};
   for (const [fieldName, text] of Object.entries(texts)) {
     if (text === '' || !isPrintable(text)) fieldErrors[fieldName] = 'unprintable_character';
   }
-  for (const [signer, png] of Object.entries(signaturePngs)) {
-    if (!png) fieldErrors[`signatures.${signer}`] = 'signature_unreadable';
+  for (const { signer, errorCode } of signatures) {
+    if (errorCode) fieldErrors[`signatures.${signer}`] = errorCode;
   }
   return fieldErrors;
 }
@@ -36,11 +37,12 @@ function findFieldErrors({ texts, signaturePngs }) {
  */
 export async function renderPacket(content) {
   const { formValues, attachmentPages, isFollowUp } = content;
-  const signaturePngs = isFollowUp ? {} : await convertSignatures(formValues.signatures);
-  const values = { ...formValues, signaturePngs };
-  const fieldErrors = findFieldErrors(values);
+  const signatures = isFollowUp ? [] : await convertSignatures(formValues.signatures);
+  const fieldErrors = findFieldErrors(formValues.texts, signatures);
   if (hasFieldErrors(fieldErrors)) return { fieldErrors };
 
+  const signaturePngs = Object.fromEntries(signatures.map(({ signer, png }) => [signer, png]));
+  const values = { ...formValues, signaturePngs };
   const document = await PDFDocument.create({ updateMetadata: false });
   const fonts = await embedFonts(document);
   const addCanvas = () => createCanvas(document.addPage(PageSizes.A4), fonts);
