@@ -21,6 +21,17 @@ export function returnToDraft(applicationId) {
   return sendRequest({ method: 'POST', url: `/applications/${applicationId}/return-to-draft` });
 }
 
+/** @returns {import('./apiClient').ApiResponse<'markFiledElsewhere'>} */
+export function markFiledElsewhere({ applicationId, filedDate }) {
+  const url = `/applications/${applicationId}/filed-elsewhere`;
+  return sendRequest({ method: 'PUT', url, data: { filedDate } });
+}
+
+/** @returns {import('./apiClient').ApiResponse<'unmarkFiledElsewhere'>} */
+export function unmarkFiledElsewhere(applicationId) {
+  return sendRequest({ method: 'DELETE', url: `/applications/${applicationId}/filed-elsewhere` });
+}
+
 /** @returns {import('./apiClient').ApiResponse<'listFaxes'>} */
 export function listFaxes({ status, cursor }) {
   return sendRequest({ url: '/faxes', params: { status, cursor } });

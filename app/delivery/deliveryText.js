@@ -8,12 +8,15 @@ const APPEARANCES_BY_STATE = {
   awaitingRetry: { icon: 'refresh-circle', tone: 'amber' },
   sending: { icon: 'print', tone: 'blue' },
   sent: { icon: 'checkmark-circle', tone: 'green' },
+  filedElsewhere: { icon: 'checkmark-circle', tone: 'green' },
   attemptsExhausted: { icon: 'alert-circle', tone: 'rose' },
   branchUnconfirmed: { icon: 'alert-circle', tone: 'rose' },
   outcomeUnknown: { icon: 'help-circle', tone: 'rose' },
 };
 
-function getDisplayState({ status, failureReason, confirmationDeadline, failedAttemptCount }) {
+function getDisplayState(delivery) {
+  const { status, failureReason, confirmationDeadline, failedAttemptCount } = delivery;
+  if (delivery.filedElsewhereDate) return 'filedElsewhere';
   if (status === 'failed') return failureReason;
   if (confirmationDeadline) return 'awaitingConfirmation';
   return status === 'queued' && failedAttemptCount > 0 ? 'awaitingRetry' : status;

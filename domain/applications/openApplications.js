@@ -5,12 +5,16 @@ import { getFormTitle } from './applicationTypes.js';
 // would hide the next renewal.
 const MAX_UNDECIDED_DAYS = 180;
 
+/** Returns the day on which the sent `application` reached the insurer, by fax or another way. */
+export function getSentDate({ filedElsewhereDate, finishedAt }) {
+  return filedElsewhereDate ?? getSeoulDate(finishedAt);
+}
+
 /** True until the result is recorded, or `MAX_UNDECIDED_DAYS` have passed since the delivery. */
-export function isApplicationOpen({ status, decision, finishedAt }, today) {
-  if (decision) return false;
-  return (
-    status !== 'sent' || countDaysBetween(getSeoulDate(finishedAt), today) <= MAX_UNDECIDED_DAYS
-  );
+export function isApplicationOpen(application, today) {
+  if (application.decision) return false;
+  if (application.status !== 'sent') return true;
+  return countDaysBetween(getSentDate(application), today) <= MAX_UNDECIDED_DAYS;
 }
 
 /** Returns another open application with the card and form title of `application`, or null. */

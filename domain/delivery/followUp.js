@@ -23,19 +23,32 @@ export function getAppealDeadline(decisionDate) {
   return addDays(decisionDate, APPEAL_PERIOD_DAYS);
 }
 
-function getFollowUpDateError(text, { sentDate, latestDate, lateErrorCode }) {
+function getDateRangeError(text, range) {
+  const { earliestDate, earlyErrorCode = 'date_before_application' } = range;
+  const { latestDate, lateErrorCode = 'date_in_future' } = range;
   const formatError = getDateError(text);
   if (formatError) return formatError;
 
   const date = parseDate(text);
-  if (date < sentDate) return 'date_before_application';
+  if (date < earliestDate) return earlyErrorCode;
   return date > latestDate ? lateErrorCode : null;
+}
+
+/** `filedDate` is the day on which a failed fax was filed another way. `createdDate` is optional. */
+export function validateFiledDate({ filedDate }, { createdDate, today }) {
+  return collectFieldErrors({
+    filedDate: getDateRangeError(filedDate, {
+      earliestDate: createdDate,
+      earlyErrorCode: 'date_before_draft',
+      latestDate: today,
+    }),
+  });
 }
 
 export function validateVisit({ visitDate }, { sentDate }) {
   return collectFieldErrors({
-    visitDate: getFollowUpDateError(visitDate, {
-      sentDate,
+    visitDate: getDateRangeError(visitDate, {
+      earliestDate: sentDate,
       latestDate: addDays(sentDate, MAX_DAYS_UNTIL_VISIT),
       lateErrorCode: 'visit_date_too_late',
     }),
@@ -54,10 +67,9 @@ export function validateDecision(values, { sentDate, today }) {
     decision: getSelectionError(values.decision, INSURER_DECISIONS),
     grade: isGranted && getSelectionError(values.grade, GRANTABLE_GRADES),
     gradeExpiry: isGranted && getGradeExpiryError(values.gradeExpiry, sentDate),
-    decisionDate: getFollowUpDateError(values.decisionDate, {
-      sentDate,
+    decisionDate: getDateRangeError(values.decisionDate, {
+      earliestDate: sentDate,
       latestDate: today,
-      lateErrorCode: 'date_in_future',
     }),
   });
 }
@@ -75,7 +87,7 @@ function isDoctorNoteFiled(delivery, { isDoctorNoteFiledElsewhere, doctorNotes =
 export function listTimelineSteps({ delivery, followUp = {}, today }) {
   const { isReceiptConfirmed, visitDate, decision } = followUp;
   const isDoneByName = {
-    fax: delivery.status === 'sent',
+    [delivery.filedElsewhereDate ? 'filing' : 'fax']: delivery.status === 'sent',
     // The insurer schedules a visit only for a registered application.
     receipt: isReceiptConfirmed || Boolean(visitDate),
     visit: Boolean(visitDate) && visitDate < today,

@@ -60,6 +60,16 @@ test('a family reopens a failed application as a draft and sends it', async ({ p
   await expect(getHeading(page, 'Your fax was delivered')).toBeVisible();
 });
 
+test('a family that filed a failed fax in person continues to the result', async ({ page }) => {
+  await openStatus(page, await createFailedApplication('51110'));
+
+  await tapButton(page, /^It's already filed/);
+  await tapButton(page, 'Save');
+
+  await expect(getHeading(page, 'You filed it another way')).toBeVisible();
+  await expect(getButton(page, /^Result.*Expected by/)).toBeVisible();
+});
+
 test('a family is warned of an unconfirmed number, and can cancel the waiting fax', async ({
   page,
 }) => {

@@ -20,6 +20,7 @@ const OVERRIDES_BY_STATE = {
   'failed-unconfirmed': { ...FAILED, failureReason: 'branchUnconfirmed' },
   'failed-unknown': { ...FAILED, failureReason: 'outcomeUnknown' },
   'failed-erased': { ...FAILED, erasedAt: getFutureTime(0) },
+  'filed-elsewhere': { filedElsewhereDate: getSeoulDate(Date.now()) },
   'read-only': { isCardDeleted: true },
 };
 
@@ -41,6 +42,9 @@ test('delivery states', async ({ page }) => {
     await showState(overrides);
     await captureScreen(page, `delivery/${name}`);
   }
+  await showState(FAILED);
+  await tapButton(page, /^It's already filed/);
+  await captureScreen(page, 'delivery/filing');
   await showState(QUEUED);
   await tapButton(page, 'Cancel the fax');
   await captureScreen(page, 'delivery/cancel');

@@ -74,6 +74,18 @@ test('opens an erased failure as a draft', async () => {
   );
 });
 
+test('undoing a filing shows the failure again', async () => {
+  const { pressButton } = await renderStatus({
+    delivery: { filedElsewhereDate: '2020-01-10' },
+    handlers: { [`DELETE ${PATH}/filed-elsewhere`]: buildDelivery(FAILED) },
+  });
+
+  await pressButton(/^Filed another way/);
+  await pressButton("It isn't filed yet");
+
+  expect(await screen.findByText("We couldn't send your fax")).toBeOnTheScreen();
+});
+
 test('offers no follow-up action when the card is deleted', async () => {
   await renderStatus({ delivery: { isCardDeleted: true } });
   await screen.findByText('Home visit');

@@ -8,11 +8,11 @@ import { StatusBadge } from './StatusBadge';
 
 export function ApplicationRow({ application, showsName = false, isCardDeleted = false, onPress }) {
   const { t } = useTranslation();
-  const { applicantName, finishedAt, updatedAt } = application;
+  const { applicantName, filedElsewhereDate, finishedAt, updatedAt } = application;
   const formTitle = getFormTitle(application);
   const details = [
     showsName && applicantName && t('common.personName', { name: applicantName }),
-    formatDate(getSeoulDate(finishedAt ?? updatedAt)),
+    formatDate(filedElsewhereDate ?? getSeoulDate(finishedAt ?? updatedAt)),
   ];
 
   return (

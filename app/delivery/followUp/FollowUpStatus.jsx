@@ -14,11 +14,17 @@ import { RecordButton, StatusLayout } from '../status/StatusLayout';
 import { Timeline } from '../status/Timeline';
 import { AppealCard } from './AppealCard';
 import { DoctorNoteSheet } from './DoctorNoteSheet';
+import { FilingSheet } from './FilingSheet';
 import { ReceiptSheet } from './ReceiptSheet';
 import { useFollowUp } from './useFollowUp';
 import { VisitSheet } from './VisitSheet';
 
-const SHEETS_BY_STEP = { receipt: ReceiptSheet, visit: VisitSheet, doctorNote: DoctorNoteSheet };
+const SHEETS_BY_STEP = {
+  filing: FilingSheet,
+  receipt: ReceiptSheet,
+  visit: VisitSheet,
+  doctorNote: DoctorNoteSheet,
+};
 
 function NextStepButton({ delivery, followUp, stepActions }) {
   const { t } = useTranslation();
@@ -63,6 +69,7 @@ export function FollowUpStatus({ deliveryQuery }) {
   const stepActions = {
     decision: () => navigation.navigate('ApplicationDecision', { applicationId }),
     ...(!followUp?.decision && {
+      filing: () => setOpenStepName('filing'),
       receipt: () => setOpenStepName('receipt'),
       visit: () => setOpenStepName('visit'),
       doctorNote: () => setOpenStepName('doctorNote'),

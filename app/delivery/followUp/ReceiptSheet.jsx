@@ -7,6 +7,21 @@ import { usePhoneCall } from '@/hooks/usePhoneCall';
 import { formatDateTime } from '@/locales/format';
 import { useUpdateFollowUp } from './useFollowUp';
 
+function FaxDetails({ delivery: { insurerBranch, faxNumber, finishedAt } }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text color="gray">{t('followUp.receipt.message')}</Text>
+      <View className="gap-2 rounded-2xl bg-purple-50 p-4">
+        <DetailRow label={t('delivery.fields.branch')} value={insurerBranch} />
+        <DetailRow label={t('delivery.fields.faxNumber')} value={formatPhone(faxNumber)} />
+        <DetailRow label={t('delivery.fields.sentAt')} value={formatDateTime(finishedAt)} />
+      </View>
+      <Notice message={t('followUp.receipt.notFoundHint')} />
+    </>
+  );
+}
+
 export function ReceiptSheet({ delivery, followUp: { isReceiptConfirmed }, onClose }) {
   const { t } = useTranslation();
   const callPhone = usePhoneCall();
@@ -27,16 +42,11 @@ export function ReceiptSheet({ delivery, followUp: { isReceiptConfirmed }, onClo
 
   return (
     <Sheet isVisible title={t('followUp.receipt.title')} footer={footer} onClose={onClose}>
-      <Text color="gray">{t('followUp.receipt.message')}</Text>
-      <View className="gap-2 rounded-2xl bg-purple-50 p-4">
-        <DetailRow label={t('delivery.fields.branch')} value={delivery.insurerBranch} />
-        <DetailRow label={t('delivery.fields.faxNumber')} value={formatPhone(delivery.faxNumber)} />
-        <DetailRow
-          label={t('delivery.fields.sentAt')}
-          value={formatDateTime(delivery.finishedAt)}
-        />
-      </View>
-      <Notice message={t('followUp.receipt.notFoundHint')} />
+      {delivery.filedElsewhereDate ? (
+        <Text color="gray">{t('followUp.receipt.filedElsewhereMessage')}</Text>
+      ) : (
+        <FaxDetails delivery={delivery} />
+      )}
       <Button
         variant="secondary"
         icon="call"

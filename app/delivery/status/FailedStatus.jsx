@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components';
+import { Button, ListRow, RowGroup } from '@/components';
 import { useToast } from '@/contexts/ToastContext';
 import { retryDelivery } from '@/services/deliveryService';
 import { PacketActions } from '../../applications/packet/PacketActions';
+import { FilingSheet } from '../followUp/FilingSheet';
 import { useDeliveryMutation } from '../useDelivery';
 import { OtherFilingMethods } from './OtherFilingMethods';
 import { RecordButton, StatusLayout } from './StatusLayout';
@@ -32,14 +34,34 @@ function useFailureButtons({ applicationId, parentId, erasedAt, isCardDeleted })
   };
 }
 
+function FiledElsewhereRow({ delivery }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="checkmark-done"
+          tone="green"
+          title={t('followUp.filing.prompt')}
+          description={t('followUp.filing.promptDescription')}
+          onPress={() => setIsOpen(true)}
+        />
+      </RowGroup>
+      {isOpen && <FilingSheet delivery={delivery} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
 export function FailedStatus({ deliveryQuery }) {
   const delivery = deliveryQuery.data;
-  const { applicationId, pageCount, erasedAt } = delivery;
+  const { applicationId, parentId, pageCount, erasedAt, isCardDeleted } = delivery;
   const buttons = useFailureButtons(delivery);
 
   return (
     <StatusLayout deliveryQuery={deliveryQuery} {...buttons}>
       <OtherFilingMethods delivery={delivery} />
+      {!parentId && !isCardDeleted && <FiledElsewhereRow delivery={delivery} />}
       {!erasedAt && <PacketActions applicationId={applicationId} pageCount={pageCount} />}
     </StatusLayout>
   );

@@ -9,6 +9,10 @@ function getFaxMessage({ delivery, followUp }) {
   return { key: 'record', branchName: insurerBranch, time: formatDateTime(finishedAt) };
 }
 
+function getFilingMessage({ delivery }) {
+  return { key: 'done', date: formatMonthDay(delivery.filedElsewhereDate) };
+}
+
 function getReceiptMessage({ isDone }) {
   return { key: isDone ? 'done' : 'todo' };
 }
@@ -43,6 +47,7 @@ function getDecisionMessage({ followUp: { sentDate, decisionDate }, today }) {
 
 const MESSAGE_GETTERS_BY_STEP = {
   fax: getFaxMessage,
+  filing: getFilingMessage,
   receipt: getReceiptMessage,
   visit: getVisitMessage,
   doctorNote: getDoctorNoteMessage,

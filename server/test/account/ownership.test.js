@@ -60,6 +60,7 @@ await otherHiring.partner.post(`${otherHiring.offerPath}/withdraw`);
 // Each body is valid for its sender, so that only the id in the path can cause the refusal.
 const bodiesByOperation = {
   createVoiceResult: buildVoiceUpload(),
+  markFiledElsewhere: { filedDate: '2027-01-09' },
   recordDecision: buildDecisionFields('2027-01-09'),
   rejectCenterClaim: { reason: 'unverified' },
   requestMatch: buildMatchFields({ cardId: otherDraft.cardId, centerId: hiring.partner.centerId }),

@@ -1,5 +1,5 @@
 const SUMMARY_COLUMNS = `id, card_id, type, change_type, status, decision, step, encrypted_form_data,
-  created_at, updated_at, edited_at, finished_at, erased_at`;
+  created_at, updated_at, edited_at, finished_at, filed_elsewhere_date, erased_at`;
 const ALL_COLUMNS = `${SUMMARY_COLUMNS}, owner_id, parent_id, content_revision,
   encrypted_signatures, revoked_signature_hashes`;
 

@@ -44,6 +44,7 @@ const summaryProperties = {
   updatedAt: timestampSchema,
   editedAt: allowNull(timestampSchema),
   finishedAt: allowNull(timestampSchema),
+  filedElsewhereDate: allowNull(dateSchema),
   erasedAt: allowNull(timestampSchema),
   erasureDate: allowNull(dateSchema),
 };

@@ -5,18 +5,24 @@ import { notifyOperators, notifyUser } from '../notifications/service.js';
 const APPLICATION_TYPES_BY_STATUS = { sent: 'applicationSent', failed: 'applicationFailed' };
 const DOCTOR_NOTE_TYPES_BY_STATUS = { sent: 'doctorNoteSent', failed: 'doctorNoteFailed' };
 
+const getOutcomeKey = (applicationId) => `delivery:${applicationId}`;
+
+export function deleteOutcomeNotification(transaction, { applicationId, ownerId }) {
+  const deduplicationKey = getOutcomeKey(applicationId);
+  return deleteNotification(transaction, { userId: ownerId, deduplicationKey });
+}
+
 /** Replaces an earlier failure notification, which the new outcome makes obsolete. */
 export async function notifyOwnerOfOutcome(transaction, delivery) {
   const { applicationId, ownerId, parentId, status, finishedAt } = delivery;
   const typesByStatus = parentId ? DOCTOR_NOTE_TYPES_BY_STATUS : APPLICATION_TYPES_BY_STATUS;
-  const deduplicationKey = `delivery:${applicationId}`;
 
-  await deleteNotification(transaction, { userId: ownerId, deduplicationKey });
+  await deleteOutcomeNotification(transaction, delivery);
   await notifyUser(transaction, {
     userId: ownerId,
     type: typesByStatus[status],
     targetId: applicationId,
-    deduplicationKey,
+    deduplicationKey: getOutcomeKey(applicationId),
     createdAt: finishedAt,
   });
 }

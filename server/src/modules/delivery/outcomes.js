@@ -30,9 +30,8 @@ function recordDelivery(dependencies, { applicationId, faxId }) {
 
     // A fax that reached a number which an operator has since corrected did not reach the branch.
     const isCurrentFaxNumber = attempt.faxNumber === delivery.faxNumber;
-    if (isCurrentFaxNumber && delivery.status !== 'sent') {
-      await markSent(dependencies, transaction, delivery);
-    }
+    const wasFaxed = delivery.status === 'sent' && !delivery.filedElsewhereDate;
+    if (isCurrentFaxNumber && !wasFaxed) await markSent(dependencies, transaction, delivery);
   });
 }
 

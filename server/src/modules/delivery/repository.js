@@ -3,8 +3,8 @@ import { PAGE_SIZE } from '../../database/pagination.js';
 const SELECT_DELIVERIES = `
   SELECT application.id AS application_id, application.owner_id, application.card_id,
     application.parent_id, application.type, application.change_type, application.status,
-    application.updated_at, application.finished_at,
-    application.erased_at,
+    application.created_at, application.updated_at, application.finished_at,
+    application.filed_elsewhere_date, application.erased_at,
     card.name AS card_name, card.deleted_at IS NOT NULL AS is_card_deleted,
     delivery.packet_id, delivery.page_count, delivery.has_doctor_note, delivery.region_code,
     delivery.branch_name AS insurer_branch, delivery.fax_number, delivery.queued_at,
@@ -33,7 +33,9 @@ export async function lockDelivery(transaction, applicationId) {
 export async function saveDelivery(transaction, delivery) {
   await transaction.execute(
     `WITH application AS (
-       UPDATE applications SET status = $12, finished_at = $13, updated_at = $14 WHERE id = $1)
+       UPDATE applications
+       SET status = $12, finished_at = $13, updated_at = $14, filed_elsewhere_date = NULL
+       WHERE id = $1)
      INSERT INTO deliveries (application_id, packet_id, page_count, region_code, branch_name,
        fax_number, queued_at, failed_attempt_count, failure_reason, due_at, has_doctor_note)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11)
@@ -55,6 +57,14 @@ export async function saveDelivery(transaction, delivery) {
       delivery.finishedAt,
       delivery.updatedAt,
     ],
+  );
+}
+
+/** A null `filedDate` makes the application `failed` again. */
+export async function saveFiledElsewhereDate(transaction, { applicationId, filedDate, updatedAt }) {
+  await transaction.execute(
+    'UPDATE applications SET status = $2, filed_elsewhere_date = $3, updated_at = $4 WHERE id = $1',
+    [applicationId, filedDate ? 'sent' : 'failed', filedDate, updatedAt],
   );
 }
 

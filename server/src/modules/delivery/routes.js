@@ -1,5 +1,6 @@
 import { allowRoles } from '../../routeOptions.js';
 import { getApplicationKey } from '../applications/routes.js';
+import { markFiledElsewhere, unmarkFiledElsewhere } from './filedElsewhere.js';
 import { listFaxes, retryFax } from './operatorService.js';
 import * as schemas from './schemas.js';
 import { getDelivery, retryDelivery, returnToDraft, sendApplication } from './service.js';
@@ -30,6 +31,18 @@ export default async function registerDeliveryRoutes(app) {
     '/applications/:id/return-to-draft',
     allowRoles(['family'], schemas.returnToDraft),
     async (request) => returnToDraft(dependencies, getApplicationKey(request)),
+  );
+
+  app.put(
+    '/applications/:id/filed-elsewhere',
+    allowRoles(['family'], schemas.markFiledElsewhere),
+    async (request) => markFiledElsewhere(dependencies, getApplicationKey(request), request.body),
+  );
+
+  app.delete(
+    '/applications/:id/filed-elsewhere',
+    allowRoles(['family'], schemas.unmarkFiledElsewhere),
+    async (request) => unmarkFiledElsewhere(dependencies, getApplicationKey(request)),
   );
 
   app.get('/faxes', allowRoles(['operator'], schemas.listFaxes), async (request) =>

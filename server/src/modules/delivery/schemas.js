@@ -20,6 +20,7 @@ import {
   noContentSchema,
   regionCodeSchema,
   timestampSchema,
+  typedValueSchema,
   uuidSchema,
 } from '../../schemas.js';
 import { branchNameSchema, faxNumberSchema } from '../branches/schemas.js';
@@ -48,6 +49,10 @@ const statusProperties = {
     description: 'Set while the fax waits for an operator to confirm its number',
   },
   finishedAt: allowNull(timestampSchema),
+  filedElsewhereDate: {
+    ...allowNull(dateSchema),
+    description: 'Set if the status is sent because the family filed a failed fax another way',
+  },
   updatedAt: timestampSchema,
 };
 
@@ -84,6 +89,13 @@ export const sendApplication = {
   operationId: 'sendApplication',
   body: defineObject({ packetId: uuidSchema }),
 };
+
+export const markFiledElsewhere = {
+  ...deliveryOperation,
+  operationId: 'markFiledElsewhere',
+  body: defineObject({ filedDate: typedValueSchema }),
+};
+export const unmarkFiledElsewhere = { ...deliveryOperation, operationId: 'unmarkFiledElsewhere' };
 
 export const listFaxes = {
   operationId: 'listFaxes',

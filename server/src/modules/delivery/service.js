@@ -60,7 +60,7 @@ export async function getDelivery({ database, config }, key) {
 }
 
 /** Returns the changed delivery. It is read before the commit, which notifies the job worker. */
-function changeAndGetDelivery(dependencies, key, callback) {
+export function changeAndGetDelivery(dependencies, key, callback) {
   return changeOwnedDelivery(dependencies.database, key, async (transaction, delivery) => {
     await callback(transaction, delivery);
     return getDelivery({ ...dependencies, database: transaction }, key);

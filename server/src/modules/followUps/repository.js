@@ -1,7 +1,7 @@
 /** Returns the defaults if the family has recorded nothing for the sent `applicationId`. */
 export function getFollowUpRow(database, applicationId) {
   return database.queryRow(
-    `SELECT application.id AS application_id, application.decision, application.finished_at,
+    `SELECT application.id AS application_id, application.decision,
        coalesce(is_receipt_confirmed, false) AS is_receipt_confirmed,
        coalesce(is_doctor_note_filed_elsewhere, false) AS is_doctor_note_filed_elsewhere,
        visit_date, decision_date, grade, grade_expiry, previous_grade, previous_grade_expiry
@@ -55,6 +55,24 @@ export function insertDoctorNote(database, { parentId, encryptedFormData, create
   );
 }
 
+export async function hasDecisionOrFaxedNote(database, applicationId) {
+  const rowCount = await database.execute(
+    `SELECT FROM applications
+     WHERE (id = $1 AND decision IS NOT NULL) OR (parent_id = $1 AND status <> 'draft')`,
+    [applicationId],
+  );
+  return rowCount > 0;
+}
+
+/** Also deletes the application's draft doctor's note. */
+export async function deleteFollowUp(transaction, applicationId) {
+  await transaction.execute(
+    `WITH note AS (DELETE FROM applications WHERE parent_id = $1 AND status = 'draft')
+     DELETE FROM follow_ups WHERE application_id = $1`,
+    [applicationId],
+  );
+}
+
 const SELECT_UNDECIDED_APPLICATIONS = `
   SELECT application.id, application.owner_id FROM applications application
   JOIN family_cards card ON card.id = application.card_id AND card.deleted_at IS NULL
@@ -73,8 +91,10 @@ export async function listUndecidedByVisitDate(database, visitDate) {
 export async function listUndecidedBySentDate(database, sentDate) {
   const { rows } = await database.query(
     `${SELECT_UNDECIDED_APPLICATIONS}
-     AND application.finished_at >= $1 AND application.finished_at < $1 + interval '24 hours'`,
-    [`${sentDate}T00:00+09:00`],
+     AND (filed_elsewhere_date = $1
+       OR (filed_elsewhere_date IS NULL
+         AND finished_at >= $2 AND finished_at < $2 + interval '24 hours'))`,
+    [sentDate, `${sentDate}T00:00+09:00`],
   );
   return rows;
 }

@@ -1,5 +1,6 @@
 import {
   eraseResidentNumbers,
+  getSentDate,
   getSeoulDate,
   parseDate,
   validateDecision,
@@ -17,7 +18,7 @@ async function readFollowUp(database, delivery) {
   assertStatus(delivery, ['sent']);
   const row = await repository.getFollowUpRow(database, delivery.applicationId);
   const doctorNotes = await repository.listDoctorNotes(database, delivery.applicationId);
-  return { ...row, sentDate: getSeoulDate(row.finishedAt), doctorNotes };
+  return { ...row, sentDate: getSentDate(delivery), doctorNotes };
 }
 
 export async function getFollowUp({ database }, key) {
