@@ -93,6 +93,16 @@ export function findCurrentPacket(database, { applicationId, packetId }) {
   );
 }
 
+/** A fax that returned to a draft was not delivered, and does not count. */
+export async function countFaxesOfLastDay(database, { ownerId, now }) {
+  const { count } = await database.queryRow(
+    `SELECT count(*) FROM applications JOIN deliveries ON application_id = id
+     WHERE owner_id = $1 AND queued_at > $2::timestamptz - interval '24 hours'`,
+    [ownerId, now],
+  );
+  return count;
+}
+
 export async function getEncryptedPdf(database, packetId) {
   const { encryptedPdf } = await database.queryRow(
     'SELECT encrypted_pdf FROM packets WHERE id = $1',

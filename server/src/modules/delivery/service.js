@@ -67,6 +67,14 @@ export function changeAndGetDelivery(dependencies, key, callback) {
   });
 }
 
+/** Faxes are free, so this keeps one account from flooding a branch. */
+async function assertBelowFaxLimit({ config, clock }, transaction, ownerId) {
+  const faxCount = await repository.countFaxesOfLastDay(transaction, { ownerId, now: clock.now() });
+  if (faxCount < config.faxesPerAccountDay) return;
+  const message = `An account sends at most ${config.faxesPerAccountDay} faxes in 24 hours`;
+  throw new ApiError(429, 'too_many_faxes', message);
+}
+
 /** Repeating the request with the same `packetId` changes nothing. */
 export function sendApplication(dependencies, key, packetId) {
   return changeAndGetDelivery(dependencies, key, async (transaction, delivery) => {
@@ -77,6 +85,7 @@ export function sendApplication(dependencies, key, packetId) {
     if (!packet) {
       throw new ApiError(409, 'packet_outdated', 'packetId is not the packet of the current draft');
     }
+    await assertBelowFaxLimit(dependencies, transaction, key.ownerId);
     await markQueued(dependencies, transaction, { ...delivery, ...packet });
   });
 }
