@@ -215,6 +215,20 @@ describe('after the filer changes', () => {
     expect(screen.getByText('Check that the ID belongs to whoever files.')).toBeOnTheScreen();
   });
 
+  test('the draft syncs the unconfirmed ID', async () => {
+    const { api } = await renderWithChangedFiler();
+
+    await waitFor(() =>
+      expect(api.listRequests('PUT').at(-1).body.unconfirmedFileIds).toEqual(['file-1']),
+    );
+  });
+
+  test('another device also asks to confirm the ID', async () => {
+    await renderForm({ step: 'attachments', unconfirmedFileIds: ['file-1'] });
+
+    expect(await screen.findByRole('button', { name: "It's 박영호's ID" })).toBeOnTheScreen();
+  });
+
   test('confirming the ID continues to the signatures', async () => {
     const { user } = await renderWithChangedFiler();
 

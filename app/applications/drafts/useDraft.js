@@ -20,6 +20,7 @@ function convertToDraft(application) {
     step,
     formData,
     signatures,
+    unconfirmedFileIds: application.unconfirmedFileIds,
     createdAt,
     editedAt,
     wasErased,

@@ -28,11 +28,11 @@ export function useDraftWrites() {
       showError({ code: 'draft_not_stored' }),
     );
 
-    const { id, cardId, type, changeType, step, signatures, createdAt } = draft;
+    const { id, cardId, type, changeType, step, signatures, unconfirmedFileIds, createdAt } = draft;
     const { otherFields: formData } = splitResidentNumbers(draft.formData);
     saveItem(
       id,
-      { cardId, type, changeType, step, formData, signatures, editedAt },
+      { cardId, type, changeType, step, formData, signatures, unconfirmedFileIds, editedAt },
       {
         status: 'draft',
         applicantName: formData.applicant.name,

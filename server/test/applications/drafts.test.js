@@ -41,6 +41,15 @@ test('saves an incomplete draft with its step', async () => {
   assert.equal(draft.formData.applicant.residentNumber, '4003');
 });
 
+test('keeps the unconfirmed files when a request omits them', async () => {
+  const unconfirmedFileIds = [randomUUID()];
+  const draft = await createDraft(client, { unconfirmedFileIds });
+
+  await putDraft(client, draft);
+
+  assert.deepEqual((await readApplication(client, draft)).unconfirmedFileIds, unconfirmedFileIds);
+});
+
 test('creates one draft from concurrent identical requests', async () => {
   const newClient = await server.createClient();
   const draft = { id: randomUUID(), cardId: (await createCard(newClient)).id };

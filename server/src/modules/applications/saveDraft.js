@@ -20,6 +20,7 @@ const EMPTY_DRAFT = {
   formData: EMPTY_FORM_DATA,
   signatures: EMPTY_SIGNATURES,
   revokedSignatureHashes: [],
+  unconfirmedFileIds: [],
   contentRevision: 0,
 };
 
@@ -41,7 +42,7 @@ async function lockDraft({ database, cipher }, { applicationId, ownerId }) {
   return EMPTY_DRAFT;
 }
 
-/** Omitted resident numbers and signatures keep their stored values. */
+/** Omitted resident numbers, signatures and `unconfirmedFileIds` keep their stored values. */
 function applyFields(storedDraft, fields) {
   const { residentNumbers } = splitResidentNumbers(storedDraft.formData);
   return {
@@ -49,6 +50,7 @@ function applyFields(storedDraft, fields) {
     changeType: fields.type === 'change' ? fields.changeType : null,
     formData: mergeFormData(mergeFormData(EMPTY_FORM_DATA, residentNumbers), fields.formData),
     signatures: { ...storedDraft.signatures, ...fields.signatures },
+    unconfirmedFileIds: fields.unconfirmedFileIds ?? storedDraft.unconfirmedFileIds,
   };
 }
 

@@ -9,6 +9,7 @@ import {
 import {
   allowNull,
   dateSchema,
+  defineArray,
   defineEnum,
   defineList,
   defineObject,
@@ -20,12 +21,19 @@ import {
 } from '../../schemas.js';
 import { formDataSchema } from './formDataSchema.js';
 
+// Above the attachment limit, because an offline phone can queue more files than will be accepted.
+const MAX_UNCONFIRMED_FILE_COUNT = 100;
+
 const signatureSchema = allowNull({
   ...defineText(MAX_SIGNATURE_LENGTH),
   // The base64 text starts with the PNG file signature.
   pattern: '^data:image/png;base64,iVBORw0KGg[A-Za-z0-9+/]+={0,2}$',
 });
 const signaturesSchema = defineObject({}, { applicant: signatureSchema, agent: signatureSchema });
+const unconfirmedFileIdsSchema = {
+  ...defineArray(uuidSchema, MAX_UNCONFIRMED_FILE_COUNT),
+  description: 'The IDs that were attached before the filer changed, until the user confirms them',
+};
 const typeSchema = defineEnum(APPLICATION_TYPES);
 const changeTypeSchema = allowNull(defineEnum(CHANGE_TYPES));
 const stepSchema = defineEnum(FORM_STEPS);
@@ -63,6 +71,7 @@ export const getApplication = {
       ...summaryProperties,
       formData: formDataSchema,
       signatures: signaturesSchema,
+      unconfirmedFileIds: unconfirmedFileIdsSchema,
     }),
   },
 };
@@ -75,6 +84,7 @@ export const saveApplication = {
     {
       changeType: changeTypeSchema,
       signatures: signaturesSchema,
+      unconfirmedFileIds: unconfirmedFileIdsSchema,
       step: { ...stepSchema, default: FORM_STEPS[0] },
       editedAt: allowNull(timestampSchema),
     },
