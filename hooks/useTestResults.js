@@ -18,9 +18,12 @@ export function useTestResult(resultId) {
 
 export function useTestResultWrites() {
   const { saveItem, deleteItem } = useSyncedWrites(RESOURCE);
+  const saveResult = (resultId, submission) =>
+    saveItem(resultId, submission, buildTestResult(submission));
   return {
-    saveResult: (resultId, submission) =>
-      saveItem(resultId, submission, buildTestResult(submission)),
+    saveResult,
+    assignCard: ({ id, kind, answers, hasDementia, createdAt }, cardId) =>
+      saveResult(id, { cardId, kind, answers, hasDementia, createdAt }),
     deleteResult: deleteItem,
   };
 }

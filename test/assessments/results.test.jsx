@@ -116,3 +116,15 @@ test('the Tests tab omits the results of a deleted card', async () => {
 
   expect(await screen.findByText('No results yet')).toBeOnTheScreen();
 });
+
+test('a result without a card can be assigned to one', async () => {
+  const result = { ...buildResult(buildQuickTestFields()), cardId: null };
+  const { user } = await renderResult(TestResultScreen, {
+    handlers: { 'GET /test-results': buildList([result]) },
+  });
+
+  await user.press(await screen.findByRole('button', { name: 'Choose a person' }));
+  await user.press(screen.getByRole('radio', { name: '김순자' }));
+
+  expect(await screen.findByText("It's on the family card.")).toBeOnTheScreen();
+});

@@ -7,6 +7,7 @@ import { useTestResult, useTestResultWrites } from '@/hooks/useTestResults';
 import { formatDate } from '@/locales/format';
 import { RejectedWrites } from '../../sync/RejectedWrites';
 import { AreaScores } from './AreaScores';
+import { CardAssignment } from './CardAssignment';
 import { DeleteResultButton } from './DeleteResultButton';
 import { EstimateCard } from './EstimateCard';
 import { describeEstimate, formatEstimate, formatTotal } from './estimateText';
@@ -65,6 +66,7 @@ function ResultContent({ result }) {
       {canDementiaRaiseGrade(result) && (
         <Notice tone="blue" message={t('testResult.mayBeRaised')} />
       )}
+      <CardAssignment result={result} />
       {result.kind === 'quick' ? (
         <ReportedActivities answers={result.answers} />
       ) : (

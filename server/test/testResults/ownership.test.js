@@ -41,6 +41,15 @@ test("saving with the id of another user's result is a 404", async () => {
   assert.equal(response.statusCode, 404);
 });
 
+test("assigning another user's result to one's own card is a 404", async () => {
+  const { resultId } = await createCardWithResult();
+  const { client, cardId } = await createCardWithResult();
+
+  const response = await client.put(`/test-results/${resultId}`, buildQuickTestFields({ cardId }));
+
+  assert.equal(response.statusCode, 404);
+});
+
 test("deleting another user's result is a 404", async () => {
   const { resultId } = await createCardWithResult();
   const otherClient = await createClient();

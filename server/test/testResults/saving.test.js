@@ -7,6 +7,7 @@ import {
   buildDetailedTestFields,
   buildQuickTestFields,
 } from '../../dev/fixtures/testResults.js';
+import { createCard } from '../support/cards.js';
 import { createTestResult } from '../support/testResults.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -71,6 +72,26 @@ test('a stored result is immutable', async () => {
   const response = await client.put(`/test-results/${result.id}`, buildQuickTestFields());
 
   assert.deepEqual(response.json(), result);
+});
+
+test('a repeat with a cardId assigns the result to that card', async () => {
+  const client = await createClient();
+  const result = await createTestResult(client);
+  const { id: cardId } = await createCard(client);
+
+  const response = await client.put(`/test-results/${result.id}`, buildQuickTestFields({ cardId }));
+
+  assert.deepEqual(response.json(), { ...result, cardId });
+});
+
+test('a repeat without a cardId keeps the card', async () => {
+  const client = await createClient();
+  const { id: cardId } = await createCard(client);
+  const result = await createTestResult(client, { cardId });
+
+  const response = await client.put(`/test-results/${result.id}`, buildDetailedTestFields());
+
+  assert.equal(response.json().cardId, cardId);
 });
 
 test('lists results by the time of completion, newest first', async () => {

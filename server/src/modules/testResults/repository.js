@@ -25,16 +25,17 @@ export async function countOtherTestResults(database, { resultId, ownerId }) {
 }
 
 /**
- * Returns null if `result.id` exists, or if `result.cardId` is not a current card of the owner.
+ * Of an existing result, changes only the card, and only to a `result.cardId` that is set. Returns
+ * null if it changes nothing, as when `result.cardId` is not a current card of the owner.
  * The lock on the card keeps a concurrent card deletion from leaving the new row behind.
  */
-export function insertTestResult(database, result) {
+export function upsertTestResult(database, result) {
   return database.queryRow(
     `INSERT INTO test_results (${RESULT_COLUMNS}, owner_id)
      SELECT $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12
      WHERE $2::uuid IS NULL OR EXISTS (
        SELECT FROM family_cards WHERE id = $2 AND owner_id = $12 AND deleted_at IS NULL FOR SHARE)
-     ON CONFLICT (id) DO NOTHING
+     ON CONFLICT (id) DO UPDATE SET card_id = $2 WHERE test_results.owner_id = $12 AND $2 IS NOT NULL
      RETURNING ${RESULT_COLUMNS}`,
     [
       result.id,

@@ -7,7 +7,7 @@ function getCreationTime(reportedTime, now) {
   return reportedTime && new Date(reportedTime) < now ? new Date(reportedTime) : now;
 }
 
-/** Scores and stores `submission`. A result is immutable, so a repeat returns the stored one. */
+/** Scores and stores `submission`. A repeat can assign the result to a card, and changes nothing else. */
 export async function saveTestResult({ database, clock }, { resultId, ownerId, submission }) {
   assertValid(validateTestSubmission(submission));
 
@@ -17,7 +17,7 @@ export async function saveTestResult({ database, clock }, { resultId, ownerId, s
     throw new ApiError(409, 'too_many_test_results', message);
   }
 
-  const newResult = await repository.insertTestResult(database, {
+  const savedResult = await repository.upsertTestResult(database, {
     ...buildTestResult(submission),
     id: resultId,
     ownerId,
@@ -25,7 +25,7 @@ export async function saveTestResult({ database, clock }, { resultId, ownerId, s
     kind: submission.kind,
     createdAt: getCreationTime(submission.createdAt, clock.now()),
   });
-  const result = newResult ?? (await repository.findTestResult(database, resultKey));
+  const result = savedResult ?? (await repository.findTestResult(database, resultKey));
   if (!result) throw new NotFoundError('Card or test result');
   return result;
 }
