@@ -4,8 +4,16 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollContext } from '@/contexts/ScrollContext';
+import { useCurrentToast } from '@/contexts/ToastContext';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Toast } from './Toast';
+
+/** A modal has its own window, which covers the screen's toast. */
+function SheetToast() {
+  const toast = useCurrentToast();
+  return toast && <Toast toast={toast} />;
+}
 
 /**
  * A bottom sheet. iOS cannot present a picker or another sheet while this one is closing, so open
@@ -56,6 +64,7 @@ export function Sheet({ isVisible, title, footer, isFullHeight = false, onClose,
                 <ScrollContext value={null}>{children}</ScrollContext>
               </View>
             </ScrollView>
+            <SheetToast />
             {footer ? <View className="gap-2 px-5 pt-3">{footer}</View> : null}
           </View>
         </View>

@@ -1,29 +1,19 @@
 import { View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { shadows } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Toast({ message, isError }) {
-  const insets = useSafeAreaInsets();
-  useAnnouncement(message);
+const TOAST_MARGIN = 8;
+
+export function Toast({ toast: { message, isError } }) {
   return (
-    <Animated.View
-      entering={FadeInUp.duration(180)}
-      style={{
-        position: 'absolute',
-        top: insets.top + 10,
-        left: 20,
-        right: 20,
-        pointerEvents: 'none',
-      }}
-    >
+    <Animated.View entering={FadeIn.duration(180)}>
       <View
         role="alert"
         testID="toast"
-        className={`flex-row items-center gap-2 rounded-2xl px-4 py-3.5 ${isError ? 'bg-rose-800' : 'bg-gray-800'}`}
+        className={`mx-5 flex-row items-center gap-2 rounded-2xl px-4 py-3.5 ${isError ? 'bg-rose-800' : 'bg-gray-800'}`}
         style={{ boxShadow: shadows.floating }}
       >
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="white" />
@@ -32,5 +22,15 @@ export function Toast({ message, isError }) {
         </Text>
       </View>
     </Animated.View>
+  );
+}
+
+/** Floats `bottom` points above the bottom edge or the keyboard, and passes touches through. */
+export function FloatingToast({ toast, bottom }) {
+  const position = { position: 'absolute', left: 0, right: 0, bottom: bottom + TOAST_MARGIN };
+  return (
+    <KeyboardStickyView style={{ ...position, pointerEvents: 'none' }}>
+      <Toast toast={toast} />
+    </KeyboardStickyView>
   );
 }

@@ -1,24 +1,33 @@
-import { useEffect, useMemo, useState } from 'react';
-import { Toast } from '@/components/Toast';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { FloatingToast } from '@/components/Toast';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage } from '@/locales/errorMessages';
 import { createRequiredContext } from './createRequiredContext';
 
 const TOAST_DURATION_MS = 4000;
 
 const [ToastContext, useToast] = createRequiredContext('ToastProvider');
+const CurrentToastContext = createContext(null);
 
 /** Returns `{ showToast(message), showError(error) }`. */
 export { useToast };
 
+/** Returns `{ message, isError, setBottom(points) }` while a toast is visible, and otherwise null. */
+export function useCurrentToast() {
+  return useContext(CurrentToastContext);
+}
+
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [bottom, setBottom] = useState(0);
   const actions = useMemo(
     () => ({
-      showToast: (message) => setToast({ message, isError: false }),
-      showError: (error) => setToast({ message: getErrorMessage(error), isError: true }),
+      showToast: (message) => setToast({ message, isError: false, setBottom }),
+      showError: (error) => setToast({ message: getErrorMessage(error), isError: true, setBottom }),
     }),
     [],
   );
+  useAnnouncement(toast?.message);
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -28,8 +37,8 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={actions}>
-      {children}
-      {toast && <Toast {...toast} />}
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+      {toast && <FloatingToast toast={toast} bottom={bottom} />}
     </ToastContext>
   );
 }

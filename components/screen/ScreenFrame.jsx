@@ -8,6 +8,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { Notice } from '../Notice';
 import { ScreenHeader } from './ScreenHeader';
 import { TabHeader } from './TabHeader';
+import { ToastAnchor } from './ToastAnchor';
 
 const CONTENT_BOTTOM_MARGIN = 20;
 
@@ -50,6 +51,7 @@ export function ScreenFrame({ title, headerAction, progress, onBack, footer, chi
           </View>
         </KeyboardStickyView>
       ) : null}
+      <ToastAnchor bottom={bottomInset + (footer ? footerHeight : 0)} />
     </View>
   );
 }
