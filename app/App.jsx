@@ -6,7 +6,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { fontFamilies } from '@/constants/theme';
+import { applyLanguage } from '@/locales/i18n';
 import { queryClient } from '@/services/queryClient';
+import { useSettingsStore } from '@/stores/settingsStore';
 import { AppProviders } from './AppProviders';
 import { CrashScreen } from './errors/CrashScreen';
 import { ErrorBoundary } from './errors/ErrorBoundary';
@@ -22,6 +24,12 @@ const FONTS = {
 
 SplashScreen.preventAutoHideAsync();
 
+function handleAppStateChange(state) {
+  focusManager.setFocused(state === 'active');
+  // Android keeps the app running when the system language changes.
+  applyLanguage(useSettingsStore.getState().language);
+}
+
 function AppContent({ adapters }) {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [isInitialized, setIsInitialized] = useState(false);
@@ -33,9 +41,7 @@ function AppContent({ adapters }) {
   }, [adapters]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', handleAppStateChange);
     return () => subscription.remove();
   }, []);
 

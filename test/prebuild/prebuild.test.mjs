@@ -52,6 +52,12 @@ test('Android requests storage access only up to API 28', () => {
   assert.match(manifest, /WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="28"/);
 });
 
+test('Android stays in the light appearance', () => {
+  const strings = release.readFile('android/app/src/main/res/values/strings.xml');
+
+  assert.match(strings, /"expo_system_ui_user_interface_style"[^>]*>light</);
+});
+
 test('Android keeps files out of backups and device transfers', () => {
   assert.match(manifest, /android:allowBackup="false"/);
   // These rules of expo-secure-store include shared preferences, and no file.
