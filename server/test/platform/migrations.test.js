@@ -1,9 +1,14 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 import { test } from 'node:test';
 import { runner as migrateSchema } from 'node-pg-migrate';
 import { insertCenter } from '../../dev/fixtures/centers.js';
+import { insertReviewedDraft } from '../../dev/fixtures/reviewedDrafts.js';
+import { createCipher } from '../../src/cipher.js';
+import { systemClock } from '../../src/clock.js';
 import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/database/migrate.js';
 import { createLogger } from '../../src/logger.js';
+import { getApplication } from '../../src/modules/applications/service.js';
 import { searchCenters } from '../../src/modules/centers/service.js';
 import { createEmptyDatabase } from '../support/temporaryDatabase.js';
 
@@ -37,5 +42,20 @@ test('finds a center that version 1.0 stored', async (context) => {
   assert.deepEqual(
     items.map((center) => center.id),
     [id],
+  );
+});
+
+test('opens a draft that version 1.0 stored', async (context) => {
+  const database = await createVersion1Database(context);
+  const dependencies = { database, cipher: createCipher(randomBytes(32)), clock: systemClock };
+  const { applicationId } = await insertReviewedDraft(dependencies);
+  const { ownerId } = await database.queryRow('SELECT owner_id FROM applications');
+
+  await migrateDatabase(database, logger);
+
+  const draft = await getApplication(dependencies, { applicationId, ownerId });
+  assert.deepEqual(
+    [draft.status, draft.filedElsewhereDate, draft.unconfirmedFileIds],
+    ['draft', null, []],
   );
 });
