@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Badge, Card, Icon, Text } from '@/components';
-import { buildServiceOption, FactLine, formatWeekdays } from '../consoles';
+import { buildServiceOption, FactLine, formatWeekdays } from '../shared';
 import { formatPay, formatShift } from './labels';
 
 /** `badges` hold the props of the Badges that follow the service type's. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Heading, ListRow, ReadAloudButton, RowGroup, Text } from '@/components';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
-import { buildServiceOption, FactRow, formatWeekdays } from '../consoles';
+import { buildServiceOption, FactRow, formatWeekdays } from '../shared';
 import { formatPay, formatShift, formatShiftTime } from './labels';
 
 /** `children` go below the first card. */

@@ -2,7 +2,7 @@ import { formatPhone } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components';
 import { formatServiceTypes } from '@/locales/format';
-import { FactRow, PersonHero } from '../consoles';
+import { FactRow, PersonHero } from '../shared';
 import { formatExperience } from './labels';
 
 /** A résumé as a center sees it. It has `phone` only after the worker has accepted an offer. */

@@ -1,6 +1,6 @@
 import { JOB_SERVICE_TYPES } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
-import { buildServiceOption, ChoiceChip } from '../consoles';
+import { buildServiceOption, ChoiceChip } from '../shared';
 
 export function ServiceChip(props) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { MAX_RESUME_AREA_COUNT } from '@naranhi/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Field, ListRow, PickerField } from '@/components';
-import { AreaSheet, useAreas } from '../consoles';
+import { AreaSheet, useAreas } from '../shared';
 
 /** `value` is a region code. */
 export function AreaField({ value, onChange, ...fieldProps }) {

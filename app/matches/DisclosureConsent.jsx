@@ -2,7 +2,7 @@ import { formatPhone } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { Card, Checkbox, Divider, FormField, Heading, Text } from '@/components';
 import { useAccount } from '@/hooks/useAccount';
-import { FactRow } from '../consoles';
+import { FactRow } from '../shared';
 
 export function DisclosureConsent({ control, centerName, recipientName }) {
   const { t } = useTranslation();

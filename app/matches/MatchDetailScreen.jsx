@@ -4,7 +4,7 @@ import { Button, ListRow, Notice, RowGroup, StatusCard } from '@/components';
 import { useSelectedCard } from '@/hooks/useCards';
 import { useMatch } from '@/hooks/useMatches';
 import { changeMatchStatus } from '@/services/matchService';
-import { CallButton, RecordScreen, useConfirmation } from '../consoles';
+import { CallButton, RecordScreen, useConfirmation } from '../shared';
 import { getTabRoute } from '../navigation/tabRoute';
 import { PushPrompt } from '../push/PushPrompt';
 import { MATCH_APPEARANCES } from './matchStatus';

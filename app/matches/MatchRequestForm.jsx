@@ -8,7 +8,7 @@ import { useSession } from '@/contexts/SessionContext';
 import { useToday } from '@/hooks/useToday';
 import { formatCardSummary } from '@/locales/format';
 import { requestMatch } from '@/services/matchService';
-import { buildServiceOption, FormScreen, useServerForm, WeekdayField } from '../consoles';
+import { buildServiceOption, FormScreen, useServerForm, WeekdayField } from '../shared';
 import { DisclosureConsent } from './DisclosureConsent';
 import { useOpenMatch } from './useOpenMatch';
 

@@ -3,7 +3,7 @@ import { Screen } from '@/components';
 import { useCards, useSelectedCard } from '@/hooks/useCards';
 import { useCenter } from '@/hooks/useCenter';
 import { NoCardState } from '../cards/NoCardState';
-import { RecordScreen } from '../consoles';
+import { RecordScreen } from '../shared';
 import { MatchRequestForm } from './MatchRequestForm';
 
 export function MatchRequestScreen({ route }) {

@@ -10,7 +10,7 @@ import {
   formatWeekdays,
   ResponseButtons,
   TitleRow,
-} from '../consoles';
+} from '../shared';
 import { buildMatchBadge } from './matchStatus';
 
 const URGENT_DAY_COUNT = 2;

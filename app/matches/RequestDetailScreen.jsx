@@ -2,7 +2,7 @@ import { formatPhone } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Notice, StatusCard } from '@/components';
 import { useMatch } from '@/hooks/useMatches';
-import { CallButton, FactRow, PersonHero, RecordScreen, ResponseButtons } from '../consoles';
+import { CallButton, FactRow, PersonHero, RecordScreen, ResponseButtons } from '../shared';
 import { buildMatchBadge, MATCH_APPEARANCES } from './matchStatus';
 import { RequestFacts } from './RequestFacts';
 import { useMatchResponse } from './useMatchResponse';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, DetailRow, Heading, Text } from '@/components';
 import { formatDateTime } from '@/locales/format';
-import { formatWeekdays } from '../consoles';
+import { formatWeekdays } from '../shared';
 
 export function RequestFacts({ match }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { changeMatchStatus } from '@/services/matchService';
-import { useConfirmation } from '../consoles';
+import { useConfirmation } from '../shared';
 
 /** Returns `confirmResponse(match, action)`, where `action` is `accept` or `decline`. */
 export function useMatchResponse({ onAccepted } = {}) {

@@ -1,7 +1,7 @@
 import { formatPhone } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { useCenter } from '@/hooks/useCenter';
-import { RecordScreen } from '../consoles';
+import { RecordScreen } from '../shared';
 import { ClaimForm } from './ClaimForm';
 
 /** Claims the listed center `centerId`. A `previousClaim` fills in the contact details. */

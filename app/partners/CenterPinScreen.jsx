@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { FormField, Heading } from '@/components';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { savePartnerPin } from '@/services/partnerService';
-import { FormScreen, RecordScreen, useServerForm } from '../consoles';
+import { FormScreen, RecordScreen, useServerForm } from '../shared';
 import { PinField } from './PinField';
 import { usePartnerProfile } from './usePartnerProfile';
 

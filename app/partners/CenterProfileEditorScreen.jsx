@@ -2,7 +2,7 @@ import { CENTER_PROFILE_LIMITS, formatPhone, validateCenterProfile } from '@nara
 import { useTranslation } from 'react-i18next';
 import { Card, FormField, Heading, PhoneField } from '@/components';
 import { savePartnerProfile } from '@/services/partnerService';
-import { FormScreen, RecordScreen, useServerForm } from '../consoles';
+import { FormScreen, RecordScreen, useServerForm } from '../shared';
 import { usePartnerProfile } from './usePartnerProfile';
 
 const HIGHLIGHT_INDEXES = [...Array(CENTER_PROFILE_LIMITS.highlightCount).keys()];

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Heading, ListRow, RowGroup, Text } from '@/components';
 import { formatServiceTypes } from '@/locales/format';
-import { FactLine, FactRow, RecordScreen } from '../consoles';
+import { FactLine, FactRow, RecordScreen } from '../shared';
 import { PartnerGate } from './PartnerGate';
 import { usePartnerProfile } from './usePartnerProfile';
 

@@ -2,7 +2,7 @@ import { formatPhone } from '@naranhi/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { searchAddresses } from '@/services/addressService';
-import { RecordScreen } from '../consoles';
+import { RecordScreen } from '../shared';
 import { ClaimForm } from './ClaimForm';
 
 const EMPTY_REGISTRATION = {

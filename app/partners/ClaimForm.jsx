@@ -13,7 +13,7 @@ import {
   SegmentedControl,
 } from '@/components';
 import { submitClaim } from '@/services/partnerService';
-import { buildServiceOption, FormScreen, useServerForm } from '../consoles';
+import { buildServiceOption, FormScreen, useServerForm } from '../shared';
 
 function convertToClaim(formValues) {
   return { ...formValues, ...formValues.address };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ChipRow, EmptyState, Heading, ListRow, ListScreen } from '@/components';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { searchCenters } from '@/services/centerService';
-import { AreaChip, NameSearchField, useNameSearch } from '../consoles';
+import { AreaChip, NameSearchField, useNameSearch } from '../shared';
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 

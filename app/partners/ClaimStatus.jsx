@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, ConfirmSheet, EmptyState } from '@/components';
 import { withdrawClaim } from '@/services/partnerService';
-import { useConfirmation } from '../consoles';
+import { useConfirmation } from '../shared';
 import { PushPrompt } from '../push/PushPrompt';
 import { ClaimReason, ClaimSummary } from './ClaimSummary';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DetailRow, Divider, Notice, Text } from '@/components';
 import { formatDate, formatServiceTypes } from '@/locales/format';
-import { TitleRow } from '../consoles';
+import { TitleRow } from '../shared';
 
 const TONES_BY_STATUS = { pending: 'amber', approved: 'green', rejected: 'rose', revoked: 'gray' };
 

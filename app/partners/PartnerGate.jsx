@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import { getOwnClaim } from '@/services/partnerService';
 import { PERSISTED_QUERY_OPTIONS } from '@/services/queryClient';
-import { RecordScreen } from '../consoles';
+import { RecordScreen } from '../shared';
 import { ClaimStatus } from './ClaimStatus';
 import { PartnerInvitation } from './PartnerInvitation';
 

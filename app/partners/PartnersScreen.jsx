@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, FilterChips, ListScreen } from '@/components';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { listClaims, reviewClaim } from '@/services/partnerService';
-import { NameSearchField, useConfirmation, useNameSearch } from '../consoles';
+import { NameSearchField, useConfirmation, useNameSearch } from '../shared';
 import { ClaimReviewCard } from './ClaimReviewCard';
 import { ReviewSheet } from './ReviewSheet';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Field, Notice } from '@/components';
 import { useAdapters } from '@/contexts/AdaptersContext';
-import { LocationErrorNotice } from '../consoles';
+import { LocationErrorNotice } from '../shared';
 
 const STREET_EXTENT_METERS = 250;
 const NEIGHBORHOOD_EXTENT_METERS = 1500;

@@ -27,7 +27,6 @@ export function ListScreen({
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh(query.refetch);
   useRefetchOnFocus(query);
-  const hasHeaderContent = Boolean(header) || (query.isError && query.data !== undefined);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching) query.fetchNextPage();
@@ -42,9 +41,11 @@ export function ListScreen({
           keyExtractor={getItemKey}
           ItemSeparatorComponent={ItemSeparator}
           ListHeaderComponent={
-            <View className={hasHeaderContent ? 'gap-3 pb-3 pt-2' : 'pt-2'}>
+            <View className="gap-3 pt-2">
               {header}
               <StaleDataNotice query={query} />
+              {/* Adds the gap above the first row only if something precedes it. */}
+              <View />
             </View>
           }
           ListEmptyComponent={query.data ? emptyState : <QueryPlaceholder query={query} />}

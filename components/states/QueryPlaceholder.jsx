@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { useAnnouncedError } from '@/hooks/useAnnouncedError';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { getErrorMessage } from '@/locales/errorMessages';
 import { EmptyState } from './EmptyState';
 import { NotFoundState } from './NotFoundState';
 import { Skeleton } from './Skeleton';
@@ -7,7 +8,8 @@ import { Skeleton } from './Skeleton';
 /** The loading, offline or error state of a query that has no data. */
 export function QueryPlaceholder({ query, skeletonCardCount }) {
   const { t } = useTranslation();
-  const errorMessage = useAnnouncedError(query.error);
+  const errorMessage = query.error && getErrorMessage(query.error, t);
+  useAnnouncement(errorMessage);
   const action = {
     variant: 'secondary',
     icon: 'refresh',

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createCard, createUser } from '../support/api.js';
-import { getText, openApp, tapButton } from '../support/app.js';
+import { addMotherCard, getButton, getText, openApp, tapButton } from '../support/app.js';
 import { crashApp } from '../support/crash.js';
 import { createSentApplication } from '../support/delivery.js';
 import { setInitialPushState } from '../support/push.js';
@@ -37,4 +37,26 @@ test('a render error reaches the crash reporter', async ({ page }) => {
   await crashApp(page);
 
   expect((await reportPromise).text()).toContain('TypeError');
+});
+
+test('the app follows a change of the system language when it returns', async ({ page }) => {
+  await openApp(page, await createUser());
+  await getButton(page, 'Add a family card').waitFor();
+
+  await page.evaluate(() => {
+    Object.defineProperty(navigator, 'languages', { value: ['ko-KR'] });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
+  await expect(page.getByRole('tab', { name: '설정' })).toBeVisible();
+});
+
+test('a toast stays above the tab bar', async ({ page }) => {
+  await openApp(page, await createUser());
+
+  await addMotherCard(page);
+
+  const { y: tabBarTop } = await page.getByRole('tablist').boundingBox();
+  const toastBox = await page.getByTestId('toast').boundingBox();
+  expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(tabBarTop);
 });

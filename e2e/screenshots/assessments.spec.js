@@ -75,6 +75,16 @@ test('results', async ({ page }) => {
   await captureQueryStates(page, 'assessments/result');
 });
 
+test('a result without a card', async ({ page }) => {
+  const user = await createUser();
+  const { id: resultId } = await createTestResult(user, RESULT_FIELDS_BY_NAME.quick);
+  await createCard(user);
+  await openApp(page, user);
+  await navigateTo(page, 'TestResult', { resultId });
+  await getButton(page, 'Choose a person').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'assessments/result-unassigned');
+});
+
 test('past results', async ({ page }) => {
   const { cardId } = await openTestsTab(page, Object.values(RESULT_FIELDS_BY_NAME));
   await captureScreen(page, 'assessments/tab');

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 import { createUser } from '../support/api.js';
-import { getButton, openApp, tapTab } from '../support/app.js';
+import { addMotherCard, getButton, openApp, tapTab } from '../support/app.js';
 import { captureScreen } from '../support/capture.js';
 import { crashApp } from '../support/crash.js';
 import { setInitialPushState } from '../support/push.js';
@@ -31,6 +31,13 @@ test('push prompt', async ({ page }) => {
   await openTab(page, { permission: 'requestable', role: 'worker', tabName: 'Offers' });
   await getButton(page, 'Not now').waitFor();
   await captureScreen(page, 'system/push-prompt');
+});
+
+test('toast', async ({ page }) => {
+  await openApp(page, await createUser());
+  await addMotherCard(page);
+  await page.getByTestId('toast').waitFor();
+  await page.screenshot({ path: 'dev/screenshots/system/toast.en.png' });
 });
 
 test('crash', async ({ page }) => {

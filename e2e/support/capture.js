@@ -58,8 +58,14 @@ export async function captureScreen(page, name) {
   await checkAccessibility(page, name);
 }
 
+/** An approved claim stays cached, so that a partner's tab shows the states of its own query. */
+function resetScreenQueries() {
+  const predicate = ({ state }) => state.data?.claim?.status !== 'approved';
+  globalThis.preview.queryClient.resetQueries({ predicate });
+}
+
 async function captureWithoutData(page, name, expectedLocator) {
-  await page.evaluate(() => void globalThis.preview.queryClient.resetQueries());
+  await page.evaluate(resetScreenQueries);
   await expect(expectedLocator.first()).toBeAttached();
   await captureVariants(page, name, STATE_VARIANTS);
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow } from '@/components';
 import { useInsurerWebsite } from '@/hooks/useInsurerWebsite';
-import { CallButton } from '../../consoles';
+import { CallButton } from '../../shared';
 import { useOpenMatch } from '../../matches/useOpenMatch';
 
 function ContactButton({ phone, variant }) {

@@ -5,7 +5,7 @@ import { IconButton, ListScreen, Text } from '@/components';
 import { shadows } from '@/constants/theme';
 import { useAdapters } from '@/contexts/AdaptersContext';
 import { useCards } from '@/hooks/useCards';
-import { NameSearchField, useNameSearch } from '../../consoles';
+import { NameSearchField, useNameSearch } from '../../shared';
 import { CenterListItem } from './CenterListItem';
 import { NoCentersState, NoOriginState, NoResultsState } from './emptyStates';
 import { NO_FILTERS } from './filters';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
-import { LocationErrorNotice } from '../../consoles';
+import { LocationErrorNotice } from '../../shared';
 
 /** Shows that the phone is being located, or why it could not be. */
 export function LocationNotice({ origin: { card, isLocating, locationError } }) {

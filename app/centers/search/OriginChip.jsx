@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCards } from '@/hooks/useCards';
-import { ChoiceChip } from '../../consoles';
+import { ChoiceChip } from '../../shared';
 
 const DEVICE_VALUE = 'device';
 

@@ -1,7 +1,7 @@
 import { SERVICE_TYPES } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components';
-import { buildServiceOption, ChoiceChip } from '../../consoles';
+import { buildServiceOption, ChoiceChip } from '../../shared';
 import { describeService } from '../format';
 import { RADIUS_OPTIONS_KM } from './filters';
 import { OriginChip } from './OriginChip';

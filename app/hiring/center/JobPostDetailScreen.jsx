@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, ListRow, Notice, RowGroup } from '@/components';
 import { closeJobPost } from '@/services/jobPostService';
-import { RecordScreen, useConfirmation } from '../../consoles';
+import { RecordScreen, useConfirmation } from '../../shared';
 import { getTabRoute } from '../../navigation/tabRoute';
 import { JobPostDetails } from '../JobPostDetails';
 import { useJobPost } from '../queries';

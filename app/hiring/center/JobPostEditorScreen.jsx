@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, FormField, Notice } from '@/components';
 import { formatNumber } from '@/locales/format';
 import { saveJobPost } from '@/services/jobPostService';
-import { FormScreen, RecordScreen, useServerForm } from '../../consoles';
+import { FormScreen, RecordScreen, useServerForm } from '../../shared';
 import { usePartnerProfile } from '../../partners/usePartnerProfile';
 import { useJobPost } from '../queries';
 import { PayFields, ScheduleFields, SummaryFields } from './JobPostFields';

@@ -10,7 +10,7 @@ import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow, Card, FormField, SegmentedControl, SelectField, TextField } from '@/components';
-import { buildServiceOption, WeekdayField } from '../../consoles';
+import { buildServiceOption, WeekdayField } from '../../shared';
 import { AreaField } from '../areaFields';
 import { formatPay, formatShiftTime } from '../labels';
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, EmptyState, Heading, ListScreen } from '@/components';
 import { sendOffer } from '@/services/offerService';
-import { useConfirmation } from '../../consoles';
+import { useConfirmation } from '../../shared';
 import { JobPostCard } from '../JobPostCard';
 import { buildOfferBadge } from '../labels';
 import { usePartnerJobPosts, useWorkerOffers } from '../queries';

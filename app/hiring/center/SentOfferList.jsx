@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, ListScreen } from '@/components';
 import { formatDateTime } from '@/locales/format';
-import { FactLine, TitleRow } from '../../consoles';
+import { FactLine, TitleRow } from '../../shared';
 import { getTabRoute } from '../../navigation/tabRoute';
 import { buildOfferBadge } from '../labels';
 import { useOffers } from '../queries';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Notice } from '@/components';
 import { changeOfferStatus } from '@/services/offerService';
-import { CallButton, RecordScreen, useConfirmation } from '../../consoles';
+import { CallButton, RecordScreen, useConfirmation } from '../../shared';
 import { getTabRoute } from '../../navigation/tabRoute';
 import { JobPostCard } from '../JobPostCard';
 import { OFFER_APPEARANCES } from '../labels';

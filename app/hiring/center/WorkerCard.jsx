@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar, Badge, Card, Icon, Text } from '@/components';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
-import { buildServiceOption, FactLine } from '../../consoles';
+import { buildServiceOption, FactLine } from '../../shared';
 import { formatExperience } from '../labels';
 
 export function WorkerCard({ resume, onPress }) {

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Heading, ListRow, Notice } from '@/components';
 import { getResume } from '@/services/resumeService';
-import { RecordScreen } from '../../consoles';
+import { RecordScreen } from '../../shared';
 import { buildOfferBadge, OFFER_APPEARANCES } from '../labels';
 import { useWorkerOffers } from '../queries';
 import { ResumeDetails } from '../ResumeDetails';

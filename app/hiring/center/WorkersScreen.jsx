@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ChipRow, EmptyState, ListScreen } from '@/components';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { searchResumes } from '@/services/resumeService';
-import { AreaChip, ChoiceChip, RecordScreen } from '../../consoles';
+import { AreaChip, ChoiceChip, RecordScreen } from '../../shared';
 import { PartnerGate } from '../../partners/PartnerGate';
 import { usePartnerProfile } from '../../partners/usePartnerProfile';
 import { ServiceChip } from '../ServiceChip';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
-import { CallButton, RecordScreen } from '../../consoles';
+import { CallButton, RecordScreen } from '../../shared';
 import { JobPostDetails, JobPostReadAloudButton } from '../JobPostDetails';
 import { useJobPost } from '../queries';
 

@@ -14,7 +14,7 @@ import {
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { searchJobPosts } from '@/services/jobPostService';
 import { formatServiceTypes } from '@/locales/format';
-import { AreaChip, RecordScreen } from '../../consoles';
+import { AreaChip, RecordScreen } from '../../shared';
 import { JobPostCard } from '../JobPostCard';
 import { useOwnResume } from '../queries';
 import { ServiceChip } from '../ServiceChip';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Heading, StatusCard } from '@/components';
 import { changeOfferStatus } from '@/services/offerService';
-import { CallButton, RecordScreen, ResponseButtons, useConfirmation } from '../../consoles';
+import { CallButton, RecordScreen, ResponseButtons, useConfirmation } from '../../shared';
 import { getTabRoute } from '../../navigation/tabRoute';
 import { JobPostDetails, JobPostReadAloudButton } from '../JobPostDetails';
 import { OFFER_APPEARANCES } from '../labels';

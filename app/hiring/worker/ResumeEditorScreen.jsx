@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Heading, ReadAloudButton } from '@/components';
 import { saveResume } from '@/services/resumeService';
-import { FormScreen, RecordScreen, useServerForm } from '../../consoles';
+import { FormScreen, RecordScreen, useServerForm } from '../../shared';
 import { useOwnResume } from '../queries';
 import { RESUME_STEPS } from './resumeSteps';
 

@@ -1,7 +1,7 @@
 import { maskLicenceNo } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components';
-import { RecordScreen } from '../../consoles';
+import { RecordScreen } from '../../shared';
 import { useOwnResume } from '../queries';
 import { ResumeDetails } from '../ResumeDetails';
 

@@ -4,7 +4,7 @@ import { EmptyState, ListRow, RowGroup, SwitchRow, Text } from '@/components';
 import { useToast } from '@/contexts/ToastContext';
 import { saveResume } from '@/services/resumeService';
 import { formatServiceTypes } from '@/locales/format';
-import { PersonHero, RecordScreen, useServerWrite } from '../../consoles';
+import { PersonHero, RecordScreen, useServerWrite } from '../../shared';
 import { formatExperience } from '../labels';
 import { useOwnResume } from '../queries';
 

@@ -2,7 +2,7 @@ import { JOB_SERVICE_TYPES, MAX_EXPERIENCE_YEARS, normalizeResume } from '@naran
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, ChoiceList, FormField, Stepper } from '@/components';
-import { buildServiceOption, useAreas } from '../../consoles';
+import { buildServiceOption, useAreas } from '../../shared';
 import { AreaListField } from '../areaFields';
 import { formatYears } from '../labels';
 import { ResumePreview } from './ResumePreviewScreen';
