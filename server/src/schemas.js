@@ -9,8 +9,11 @@ export const timestampSchema = {
   maxLength: 30,
 };
 export const regionCodeSchema = { type: 'string', pattern: '^\\d{5}$', maxLength: 5 };
-export const latitudeSchema = { type: 'number', minimum: -90, maximum: 90 };
-export const longitudeSchema = { type: 'number', minimum: -180, maximum: 180 };
+export const pointProperties = {
+  lat: { type: 'number', minimum: -90, maximum: 90 },
+  lng: { type: 'number', minimum: -180, maximum: 180 },
+};
+export const binarySchema = { type: 'string', format: 'binary' };
 export const booleanSchema = { type: 'boolean' };
 export const cursorSchema = defineText(400);
 export const noContentSchema = { type: 'null', description: 'No content' };

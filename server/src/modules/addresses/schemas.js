@@ -4,8 +4,7 @@ import {
   defineList,
   defineObject,
   defineText,
-  latitudeSchema,
-  longitudeSchema,
+  pointProperties,
   regionCodeSchema,
 } from '../../schemas.js';
 
@@ -20,8 +19,7 @@ const addressCandidateSchema = defineObject({
   neighborhood: allowNull(defineText(20)),
   streetLine: defineText(MAX_ADDRESS_LENGTH),
   address: defineText(MAX_ADDRESS_LENGTH),
-  lat: latitudeSchema,
-  lng: longitudeSchema,
+  ...pointProperties,
 });
 
 export const searchAddresses = {

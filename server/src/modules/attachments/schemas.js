@@ -4,6 +4,7 @@ import {
   MAX_ATTACHMENT_PAGE_COUNT,
 } from '@naranhi/domain';
 import {
+  binarySchema,
   defineEnum,
   defineInteger,
   defineList,
@@ -15,7 +16,6 @@ import {
 
 const uploadFields = { applicationId: uuidSchema, kind: defineEnum(ATTACHMENT_KINDS) };
 
-export const binarySchema = { type: 'string', format: 'binary' };
 export const uploadFieldsSchema = defineObject(uploadFields);
 export const uploadBodySchema = defineObject({ ...uploadFields, file: binarySchema });
 export const pageParamsSchema = defineObject({ id: uuidSchema, pageNumber: defineInteger(1, 100) });

@@ -24,7 +24,7 @@ export default async function registerAuthRoutes(app) {
 
   app.post(
     '/auth/code',
-    { schema: schemas.requestCode, config: { isPublic: true }, preHandler: codeLimits },
+    { schema: schemas.requestSignInCode, config: { isPublic: true }, preHandler: codeLimits },
     async (request) => {
       await sendSignInCode(app.dependencies, readPhone(request));
       return { expiresInSeconds: SIGN_IN_CODE_LIFETIME_SECONDS };
@@ -33,7 +33,7 @@ export default async function registerAuthRoutes(app) {
 
   app.post(
     '/auth/verify',
-    { schema: schemas.verifyCode, config: { isPublic: true } },
+    { schema: schemas.verifySignInCode, config: { isPublic: true } },
     async (request) => {
       const { token, userId } = await verifySignInCode(app.dependencies, {
         phone: readPhone(request),

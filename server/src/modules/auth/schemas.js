@@ -1,13 +1,13 @@
 import { defineObject, defineText, noContentSchema, typedValueSchema } from '../../schemas.js';
 import { accountSchema } from '../account/schemas.js';
 
-export const requestCode = {
+export const requestSignInCode = {
   operationId: 'requestSignInCode',
   body: defineObject({ phone: typedValueSchema }),
   response: { 200: defineObject({ expiresInSeconds: { type: 'integer' } }) },
 };
 
-export const verifyCode = {
+export const verifySignInCode = {
   operationId: 'verifySignInCode',
   body: defineObject({ phone: typedValueSchema, code: typedValueSchema }),
   response: { 200: defineObject({ token: defineText(64), account: accountSchema }) },

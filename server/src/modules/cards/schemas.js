@@ -7,9 +7,8 @@ import {
   defineObject,
   defineText,
   idParamsSchema,
-  latitudeSchema,
-  longitudeSchema,
   noContentSchema,
+  pointProperties,
   regionCodeSchema,
   typedValueSchema,
   uuidSchema,
@@ -23,7 +22,6 @@ const cardProperties = {
   regionCode: regionCodeSchema,
   grade: defineEnum(GRADES),
 };
-const pointProperties = { lat: latitudeSchema, lng: longitudeSchema };
 
 const cardSchema = defineObject({
   id: uuidSchema,

@@ -16,8 +16,7 @@ import {
   defineObject,
   defineText,
   idParamsSchema,
-  latitudeSchema,
-  longitudeSchema,
+  pointProperties,
   regionCodeSchema,
   uuidSchema,
 } from '../../schemas.js';
@@ -26,7 +25,6 @@ const countSchema = defineInteger(0, 99_999);
 const serviceTypeSchema = defineEnum(SERVICE_TYPES);
 const ratingSchema = defineEnum(CENTER_RATINGS);
 const distanceSchema = defineInteger(0, 21_000_000);
-const pointProperties = { lat: latitudeSchema, lng: longitudeSchema };
 
 const summaryProperties = {
   id: uuidSchema,

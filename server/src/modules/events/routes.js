@@ -37,7 +37,7 @@ export default async function registerEventRoutes(app) {
 
   app.get(
     '/events/:id/entries',
-    allowRoles(['operator'], schemas.listEntries),
+    allowRoles(['operator'], schemas.listEventEntries),
     async ({ params, query }) =>
       buildPage(
         await listEntries(database, { eventId: params.id, after: decodeCursor(query.cursor) }),

@@ -51,7 +51,7 @@ export const saveEvent = {
   body: defineObject({ ...editableProperties, body: bodySchema, isPublished: booleanSchema }),
 };
 
-export const listEntries = {
+export const listEventEntries = {
   operationId: 'listEventEntries',
   params: idParamsSchema,
   querystring: defineObject({}, { cursor: cursorSchema }),

@@ -32,10 +32,14 @@ export default async function registerJobPostRoutes(app) {
     closeJobPost(dependencies, await getJobPostKey(request)),
   );
 
-  app.get('/partner/job-posts', allowRoles(['center'], schemas.listOwnPosts), async (request) => {
-    const { status, cursor } = request.query;
-    const centerId = await getPartnerCenterId(database, request.user);
-    const after = decodeCursor(cursor);
-    return buildPage(await listPartnerJobPosts(database, { centerId, status, after }));
-  });
+  app.get(
+    '/partner/job-posts',
+    allowRoles(['center'], schemas.listPartnerJobPosts),
+    async (request) => {
+      const { status, cursor } = request.query;
+      const centerId = await getPartnerCenterId(database, request.user);
+      const after = decodeCursor(cursor);
+      return buildPage(await listPartnerJobPosts(database, { centerId, status, after }));
+    },
+  );
 }

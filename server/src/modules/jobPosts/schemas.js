@@ -89,7 +89,7 @@ export const searchJobPosts = {
   response: { 200: defineList(jobPostSchema) },
 };
 
-export const listOwnPosts = {
+export const listPartnerJobPosts = {
   operationId: 'listPartnerJobPosts',
   querystring: defineObject(
     {},

@@ -50,13 +50,17 @@ export default async function registerMatchRoutes(app) {
     createResponseHandler('declined'),
   );
 
-  app.get('/partner/matches', allowRoles(['center'], schemas.listRequests), async (request) => {
-    const { group, cursor } = request.query;
-    const centerId = await getPartnerCenterId(database, request.user);
-    const after = createdAtPagination.decodeCursor(cursor);
-    const now = clock.now();
-    const rows = await listCenterMatches(database, { centerId, group, after, now });
-    const newCount = await countNewMatches(database, { centerId, now });
-    return { ...createdAtPagination.buildPage(rows.map(buildCenterView)), newCount };
-  });
+  app.get(
+    '/partner/matches',
+    allowRoles(['center'], schemas.listPartnerMatches),
+    async (request) => {
+      const { group, cursor } = request.query;
+      const centerId = await getPartnerCenterId(database, request.user);
+      const after = createdAtPagination.decodeCursor(cursor);
+      const now = clock.now();
+      const rows = await listCenterMatches(database, { centerId, group, after, now });
+      const newCount = await countNewMatches(database, { centerId, now });
+      return { ...createdAtPagination.buildPage(rows.map(buildCenterView)), newCount };
+    },
+  );
 }

@@ -78,7 +78,7 @@ export const listMatches = {
   response: { 200: defineList(matchSchema) },
 };
 
-export const listRequests = {
+export const listPartnerMatches = {
   operationId: 'listPartnerMatches',
   querystring: defineObject(
     {},

@@ -14,21 +14,29 @@ export default async function registerNotificationRoutes(app) {
     return { ...createdAtPagination.buildPage(rows), unreadCount };
   });
 
-  app.put('/notifications/read', { schema: schemas.markAllRead }, async (request, reply) => {
-    await repository.markAllNotificationsRead(database, {
-      userId: request.user.id,
-      readAt: clock.now(),
-    });
-    return reply.code(204).send();
-  });
+  app.put(
+    '/notifications/read',
+    { schema: schemas.markAllNotificationsRead },
+    async (request, reply) => {
+      await repository.markAllNotificationsRead(database, {
+        userId: request.user.id,
+        readAt: clock.now(),
+      });
+      return reply.code(204).send();
+    },
+  );
 
-  app.put('/notifications/:id/read', { schema: schemas.markRead }, async (request, reply) => {
-    const isFound = await repository.markNotificationRead(database, {
-      userId: request.user.id,
-      notificationId: request.params.id,
-      readAt: clock.now(),
-    });
-    if (!isFound) throw new NotFoundError('Notification');
-    return reply.code(204).send();
-  });
+  app.put(
+    '/notifications/:id/read',
+    { schema: schemas.markNotificationRead },
+    async (request, reply) => {
+      const isFound = await repository.markNotificationRead(database, {
+        userId: request.user.id,
+        notificationId: request.params.id,
+        readAt: clock.now(),
+      });
+      if (!isFound) throw new NotFoundError('Notification');
+      return reply.code(204).send();
+    },
+  );
 }

@@ -25,13 +25,13 @@ export const listNotifications = {
   response: { 200: defineList(notificationSchema, { unreadCount: { type: 'integer' } }) },
 };
 
-export const markRead = {
+export const markNotificationRead = {
   operationId: 'markNotificationRead',
   params: idParamsSchema,
   response: { 204: noContentSchema },
 };
 
-export const markAllRead = {
+export const markAllNotificationsRead = {
   operationId: 'markAllNotificationsRead',
   response: { 204: noContentSchema },
 };

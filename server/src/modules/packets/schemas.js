@@ -1,5 +1,11 @@
-import { defineObject, idParamsSchema, regionCodeSchema, uuidSchema } from '../../schemas.js';
-import { binarySchema, imageSchema, pageParamsSchema } from '../attachments/schemas.js';
+import {
+  binarySchema,
+  defineObject,
+  idParamsSchema,
+  regionCodeSchema,
+  uuidSchema,
+} from '../../schemas.js';
+import { imageSchema, pageParamsSchema } from '../attachments/schemas.js';
 
 const pageCountSchema = { type: 'integer' };
 

@@ -12,30 +12,34 @@ export default async function registerPartnerRoutes(app) {
   const { dependencies } = app;
   const { database } = dependencies;
 
-  app.get('/center-claim', allowRoles(['center'], schemas.getOwnClaim), async ({ user }) => ({
+  app.get('/center-claim', allowRoles(['center'], schemas.getOwnCenterClaim), async ({ user }) => ({
     claim: await findUserClaim(database, user.id),
   }));
 
   app.put(
     '/center-claims/:id',
-    allowRoles(['center'], schemas.submitClaim),
+    allowRoles(['center'], schemas.submitCenterClaim),
     async ({ params, user, body }) =>
       submitClaim(dependencies, { claimId: params.id, userId: user.id, fields: body }),
   );
 
   app.delete(
     '/center-claims/:id',
-    allowRoles(['center'], schemas.withdrawClaim),
+    allowRoles(['center'], schemas.withdrawCenterClaim),
     async (request, reply) => {
       await withdrawClaim(dependencies, { claimId: request.params.id, userId: request.user.id });
       return reply.code(204).send();
     },
   );
 
-  app.get('/center-claims', allowRoles(['operator'], schemas.listClaims), async ({ query }) => {
-    const after = createdAtPagination.decodeCursor(query.cursor);
-    return createdAtPagination.buildPage(await listClaims(database, { ...query, after }));
-  });
+  app.get(
+    '/center-claims',
+    allowRoles(['operator'], schemas.listCenterClaims),
+    async ({ query }) => {
+      const after = createdAtPagination.decodeCursor(query.cursor);
+      return createdAtPagination.buildPage(await listClaims(database, { ...query, after }));
+    },
+  );
 
   for (const action of ['approve', 'reject', 'revoke']) {
     const options = allowRoles(['operator'], schemas.defineReview(action));
@@ -45,15 +49,21 @@ export default async function registerPartnerRoutes(app) {
     });
   }
 
-  app.get('/partner/profile', allowRoles(['center'], schemas.getProfile), async ({ user }) =>
+  app.get('/partner/profile', allowRoles(['center'], schemas.getPartnerProfile), async ({ user }) =>
     findProfile(database, await getPartnerCenterId(database, user)),
   );
 
-  app.put('/partner/profile', allowRoles(['center'], schemas.saveProfile), async ({ user, body }) =>
-    saveProfile(dependencies, { centerId: await getPartnerCenterId(database, user), fields: body }),
+  app.put(
+    '/partner/profile',
+    allowRoles(['center'], schemas.savePartnerProfile),
+    async ({ user, body }) =>
+      saveProfile(dependencies, {
+        centerId: await getPartnerCenterId(database, user),
+        fields: body,
+      }),
   );
 
-  app.put('/partner/pin', allowRoles(['center'], schemas.savePin), async ({ user, body }) =>
+  app.put('/partner/pin', allowRoles(['center'], schemas.savePartnerPin), async ({ user, body }) =>
     savePin(dependencies, { centerId: await getPartnerCenterId(database, user), point: body }),
   );
 }

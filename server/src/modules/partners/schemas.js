@@ -18,9 +18,8 @@ import {
   defineObject,
   defineText,
   idParamsSchema,
-  latitudeSchema,
-  longitudeSchema,
   noContentSchema,
+  pointProperties,
   regionCodeSchema,
   timestampSchema,
   typedValueSchema,
@@ -28,7 +27,6 @@ import {
 } from '../../schemas.js';
 
 const limits = CENTER_PROFILE_LIMITS;
-const pointProperties = { lat: latitudeSchema, lng: longitudeSchema };
 const centerProperties = {
   name: defineText(MAX_REGISTERED_NAME_LENGTH),
   address: defineText(MAX_ADDRESS_LENGTH),
@@ -77,12 +75,12 @@ const profileSchema = defineObject({
   openSlots: openSlotsSchema,
 });
 
-export const getOwnClaim = {
+export const getOwnCenterClaim = {
   operationId: 'getOwnCenterClaim',
   response: { 200: defineObject({ claim: allowNull(claimSchema) }) },
 };
 
-export const submitClaim = {
+export const submitCenterClaim = {
   operationId: 'submitCenterClaim',
   description:
     'Claims the listed center `centerId`. Without it, the other fields register a center.',
@@ -97,13 +95,13 @@ export const submitClaim = {
   response: { 200: claimSchema },
 };
 
-export const withdrawClaim = {
+export const withdrawCenterClaim = {
   operationId: 'withdrawCenterClaim',
   params: idParamsSchema,
   response: { 204: noContentSchema },
 };
 
-export const listClaims = {
+export const listCenterClaims = {
   operationId: 'listCenterClaims',
   querystring: defineObject(
     {},
@@ -126,9 +124,12 @@ export function defineReview(action) {
   };
 }
 
-export const getProfile = { operationId: 'getPartnerProfile', response: { 200: profileSchema } };
+export const getPartnerProfile = {
+  operationId: 'getPartnerProfile',
+  response: { 200: profileSchema },
+};
 
-export const saveProfile = {
+export const savePartnerProfile = {
   operationId: 'savePartnerProfile',
   body: defineObject({
     ...promotionProperties,
@@ -137,7 +138,7 @@ export const saveProfile = {
   response: { 200: profileSchema },
 };
 
-export const savePin = {
+export const savePartnerPin = {
   operationId: 'savePartnerPin',
   body: defineObject(pointProperties),
   response: { 200: profileSchema },

@@ -1,6 +1,7 @@
 import { LANGUAGES, SPEECH_FACTORS, VOICE_BANDS } from '@naranhi/domain';
 import {
   allowNull,
+  binarySchema,
   defineArray,
   defineEnum,
   defineList,
@@ -12,7 +13,6 @@ import {
 } from '../../schemas.js';
 
 const numberSchema = { type: 'number' };
-const audioSchema = { type: 'string', format: 'binary' };
 const intervalProperties = { start: numberSchema, end: numberSchema };
 const contextProperties = {
   language: defineEnum(LANGUAGES),
@@ -45,10 +45,10 @@ export const uploadFieldsSchema = defineObject({}, { cardId: uuidSchema, ...cont
 export const uploadBodySchema = defineObject(
   {
     hasVoiceConsent: defineEnum(['true']),
-    ambientAudio: audioSchema,
-    descriptionAudio: audioSchema,
+    ambientAudio: binarySchema,
+    descriptionAudio: binarySchema,
   },
-  { readingAudio: audioSchema, ...uploadFieldsSchema.properties },
+  { readingAudio: binarySchema, ...uploadFieldsSchema.properties },
 );
 
 export const listVoiceResults = {
