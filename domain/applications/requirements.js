@@ -37,7 +37,7 @@ export function listRequiredSigners({ filer, isApplicantUnableToSign }) {
 }
 
 /** True if either the card or the resident number gives an age under 65. */
-export function isApplicantUnder65({ formData, card, today }) {
+function isApplicantUnder65({ formData, card, today }) {
   return [card.birthDate, parseResidentNumber(formData.applicant.residentNumber)?.birthDate]
     .filter(Boolean)
     .some((birthDate) => calculateAge(birthDate, today) < MIN_AGE_WITHOUT_DIAGNOSIS);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, CardSwitcher, Heading } from '@/components';
+import { View } from 'react-native';
+import { CardSwitcher, Heading } from '@/components';
 import { useCards } from '@/hooks/useCards';
 import { useTestResultWrites } from '@/hooks/useTestResults';
 
@@ -13,12 +14,12 @@ export function CardAssignment({ result }) {
   if (!wasUnassigned || cards.length === 0) return null;
 
   return (
-    <Card spacing="compact">
+    <View className="gap-3 py-2">
       <Heading
         title={t('testResult.assignment.title')}
         description={t(`testResult.assignment.${result.cardId ? 'done' : 'description'}`)}
       />
       <CardSwitcher cardId={result.cardId} onChange={(cardId) => assignCard(result, cardId)} />
-    </Card>
+    </View>
   );
 }

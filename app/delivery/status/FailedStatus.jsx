@@ -61,8 +61,8 @@ export function FailedStatus({ deliveryQuery }) {
   return (
     <StatusLayout deliveryQuery={deliveryQuery} {...buttons}>
       <OtherFilingMethods delivery={delivery} />
-      {!parentId && !isCardDeleted && <FiledElsewhereRow delivery={delivery} />}
       {!erasedAt && <PacketActions applicationId={applicationId} pageCount={pageCount} />}
+      {!parentId && !isCardDeleted && <FiledElsewhereRow delivery={delivery} />}
     </StatusLayout>
   );
 }
