@@ -124,6 +124,17 @@ test('does not count a late delivery to the number that was corrected', async ()
   assert.equal((await readDelivery()).status, 'sending');
 });
 
+test('dials again if the number was corrected while the delivered fax was in progress', async () => {
+  await confirmRoute({ faxNumber: BRANCH_FAX_NUMBER });
+  await createApplicationWithStatus(server, 'sending');
+  await confirmRoute({ faxNumber: '063-000-0002' });
+
+  await server.faxSender.finishJobs();
+  await runJobsAfter(server, server.config.faxRetryDelayMs);
+
+  assert.deepEqual(listDialedNumbers(), [BRANCH_FAX_NUMBER, '0630000002']);
+});
+
 test('logs a correction with the previous number', async () => {
   await confirmRoute();
 

@@ -29,6 +29,15 @@ test('refuses a fax beyond the daily limit', async () => {
   assert.deepEqual([response.statusCode, response.json().code], [429, 'too_many_faxes']);
 });
 
+test('applies the limit to concurrent requests', async () => {
+  const client = await server.createClient();
+  const senders = await Promise.all([1, 2, 3].map(() => prepareSend(client)));
+
+  const responses = await Promise.all(senders.map((sendFax) => sendFax()));
+
+  assert.deepEqual(responses.map(({ statusCode }) => statusCode).sort(), [200, 429, 429]);
+});
+
 test('accepts a repeated request at the limit', async () => {
   const { sendFirstFax } = await createClientAtLimit();
 

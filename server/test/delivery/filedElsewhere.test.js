@@ -93,6 +93,15 @@ for (const status of ['queued', 'sending', 'sent']) {
   });
 }
 
+test('the anonymized record has the date of the filing', async () => {
+  const { client } = await createFiledApplication();
+
+  await client.delete('/account');
+
+  const { sentAt } = await server.database.queryRow('SELECT sent_at FROM anonymized_applications');
+  assert.deepEqual(sentAt, new Date('2027-01-12T00:00+09:00'));
+});
+
 test('a late delivery event replaces the filing', async () => {
   const { readDelivery } = await createFiledApplication();
   const { faxId } = server.faxSender.listJobs().at(-1);

@@ -1,3 +1,4 @@
+import { findBranchRoute } from '../branches/repository.js';
 import * as attempts from './attemptRepository.js';
 import { lockDelivery } from './repository.js';
 import { countFailedAttempt, markFailed, markSent } from './transitions.js';
@@ -28,10 +29,14 @@ function recordDelivery(dependencies, { applicationId, faxId }) {
     if (!attempt) return;
     await attempts.updateAttemptStatus(transaction, attempt.id, 'delivered');
 
-    // A fax that reached a number which an operator has since corrected did not reach the branch.
-    const isCurrentFaxNumber = attempt.faxNumber === delivery.faxNumber;
     const wasFaxed = delivery.status === 'sent' && !delivery.filedElsewhereDate;
-    if (isCurrentFaxNumber && !wasFaxed) await markSent(dependencies, transaction, delivery);
+    if (wasFaxed) return;
+
+    // A fax that reached a number which an operator has since corrected did not reach the branch.
+    const { faxNumber } = await findBranchRoute(transaction, delivery.regionCode);
+    if (attempt.faxNumber === faxNumber) await markSent(dependencies, transaction, delivery);
+    else if (attempt.status === 'pending')
+      await countFailedAttempt(dependencies, transaction, delivery);
   });
 }
 

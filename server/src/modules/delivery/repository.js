@@ -93,6 +93,11 @@ export function findCurrentPacket(database, { applicationId, packetId }) {
   );
 }
 
+/** Serializes the sends of `ownerId` until `transaction` ends. */
+export async function lockFaxCount(transaction, ownerId) {
+  await transaction.execute(`SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, [ownerId]);
+}
+
 /** A fax that returned to a draft was not delivered, and does not count. */
 export async function countFaxesOfLastDay(database, { ownerId, now }) {
   const { count } = await database.queryRow(

@@ -22,7 +22,8 @@ export async function insertAnonymizedRows(database, { ownerId, anonymizedAt }) 
   await database.execute(
     `INSERT INTO anonymized_applications
        (type, branch_name, status, created_at, sent_at, anonymized_at)
-     SELECT type, branch_name, status, created_at, finished_at, $2
+     SELECT type, branch_name, status, created_at,
+       coalesce(filed_elsewhere_date::timestamp AT TIME ZONE 'Asia/Seoul', finished_at), $2
      FROM applications JOIN deliveries ON application_id = id
      WHERE owner_id = $1 AND status = 'sent' AND parent_id IS NULL`,
     [ownerId, anonymizedAt],

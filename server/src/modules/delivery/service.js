@@ -69,6 +69,7 @@ export function changeAndGetDelivery(dependencies, key, callback) {
 
 /** Faxes are free, so this keeps one account from flooding a branch. */
 async function assertBelowFaxLimit({ config, clock }, transaction, ownerId) {
+  await repository.lockFaxCount(transaction, ownerId);
   const faxCount = await repository.countFaxesOfLastDay(transaction, { ownerId, now: clock.now() });
   if (faxCount < config.faxesPerAccountDay) return;
   const message = `An account sends at most ${config.faxesPerAccountDay} faxes in 24 hours`;
