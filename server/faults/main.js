@@ -41,7 +41,7 @@ async function repeatUntilDone(operation, intervalMs) {
   while (Date.now() < deadline && !(await operation())) await sleep(intervalMs);
 }
 
-/** Taps Send twice, and repeats each request until a server accepts it. */
+/** Posts two concurrent send requests, and repeats each request until a server accepts it. */
 async function submitDraft({ applicationId, packetId, token }, index) {
   await sleep(index * SUBMISSION_INTERVAL_MS);
   const path = `/applications/${applicationId}/send`;

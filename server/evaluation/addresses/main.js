@@ -15,7 +15,8 @@ const QUERY_BUILDERS = {
   'road, no spaces': (row) => row.road_address.replaceAll(' ', ''),
   'lot, no spaces': (row) => row.lot_address.replaceAll(' ', ''),
   'road, no province': (row) => row.road_address.replace(/^\S+ /, ''),
-  'road, unit and postal code': (row) => `${row.road_address}, 다동 101호 (우)12345`,
+  'road, unit and postal code': (row) =>
+    row.road_address && `${row.road_address}, 다동 101호 (우)12345`,
 };
 
 function formatShare(count, totalCount) {

@@ -5,9 +5,9 @@ import { splitResidentNumbers } from '@naranhi/domain';
 import { buildApplicationFields } from '../../dev/fixtures/applications.js';
 import { buildCardFields } from '../../dev/fixtures/cards.js';
 import { MAX_DRAFT_COUNT } from '../../src/modules/applications/saveDraft.js';
-import { createDraft, putDraft, readApplication } from '../support/applications.js';
+import { createDraft, putDraft, readApplication, updateDraft } from '../support/applications.js';
 import { createCard } from '../support/cards.js';
-import { createReviewedApplication } from '../support/packets.js';
+import { sendApplication } from '../support/delivery.js';
 import { MINUTE_MS, startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -19,9 +19,8 @@ async function putNewDraft(overrides) {
 }
 
 async function createQueuedApplication() {
-  const { application, packet } = await createReviewedApplication(client);
-  await client.post(`/applications/${application.id}/send`, { packetId: packet.id });
-  return readApplication(client, application);
+  const { applicationId: id } = await sendApplication(client);
+  return readApplication(client, { id });
 }
 
 test('saves an incomplete draft with its step', async () => {
@@ -45,7 +44,7 @@ test('keeps the unconfirmed files when a request omits them', async () => {
   const unconfirmedFileIds = [randomUUID()];
   const draft = await createDraft(client, { unconfirmedFileIds });
 
-  await putDraft(client, draft);
+  await updateDraft(client, draft);
 
   assert.deepEqual((await readApplication(client, draft)).unconfirmedFileIds, unconfirmedFileIds);
 });
@@ -94,7 +93,7 @@ test('keeps the resident numbers and signatures that a request omits', async () 
 test('clears a resident number that a request sends empty', async () => {
   const draft = await createDraft(client);
 
-  await putDraft(client, draft, { formData: { applicant: { residentNumber: '' } } });
+  await updateDraft(client, draft, { formData: { applicant: { residentNumber: '' } } });
 
   assert.equal((await readApplication(client, draft)).formData.applicant.residentNumber, '');
 });
@@ -137,7 +136,9 @@ test('refuses a draft beyond the limit of an account', async () => {
   const newClient = await server.createClient();
   const body = { cardId: (await createCard(newClient)).id, type: 'first', formData: {} };
   const putEmptyDraft = () => newClient.put(`/applications/${randomUUID()}`, body);
-  for (let index = 0; index < MAX_DRAFT_COUNT; index += 1) await putEmptyDraft();
+  for (let index = 0; index < MAX_DRAFT_COUNT; index += 1) {
+    assert.equal((await putEmptyDraft()).statusCode, 200);
+  }
 
   assert.equal((await putEmptyDraft()).json().code, 'too_many_drafts');
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { EMPTY_SIGNATURES } from '@naranhi/domain';
 import { drawSignature, drawSignatures } from '../../dev/fixtures/applications.js';
-import { createDraft, putDraft, readApplication } from '../support/applications.js';
+import { createDraft, putDraft, readApplication, updateDraft } from '../support/applications.js';
 import { createReviewedApplication } from '../support/packets.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -15,8 +15,7 @@ const client = await server.createClient();
 
 /** Returns the stored signatures after a PUT with `overrides`. */
 async function saveAndReadSignatures(draft, overrides) {
-  const response = await putDraft(client, draft, overrides);
-  assert.equal(response.statusCode, 200, response.body);
+  await updateDraft(client, draft, overrides);
   return (await readApplication(client, draft)).signatures;
 }
 
@@ -36,7 +35,7 @@ for (const [title, overrides] of [
 
 test('does not restore revoked signatures when the request is repeated', async () => {
   const draft = await createDraft(client);
-  await putDraft(client, draft, CHANGED_ANSWER);
+  await updateDraft(client, draft, CHANGED_ANSWER);
 
   assert.deepEqual(await saveAndReadSignatures(draft, CHANGED_ANSWER), EMPTY_SIGNATURES);
 });
@@ -54,7 +53,7 @@ test('accepts new signatures in the request that changes the form', async () => 
 test('keeps the reviewed packet when only the step changes', async () => {
   const { application } = await createReviewedApplication(client);
 
-  await putDraft(client, application, { step: 'mail' });
+  await updateDraft(client, application, { step: 'mail' });
 
   assert.equal((await client.get(`/applications/${application.id}/packet`)).statusCode, 200);
 });
@@ -62,7 +61,7 @@ test('keeps the reviewed packet when only the step changes', async () => {
 test('invalidates the reviewed packet when a signature is replaced', async () => {
   const { application } = await createReviewedApplication(client);
 
-  await putDraft(client, application, { signatures: await drawSignatures(1) });
+  await updateDraft(client, application, { signatures: await drawSignatures(1) });
 
   assert.equal((await client.get(`/applications/${application.id}/packet`)).statusCode, 404);
 });
@@ -82,7 +81,7 @@ for (const [title, dataUrl, expectedErrorCode] of [
 ]) {
   test(`the review refuses ${title} as a signature`, async () => {
     const { application } = await createReviewedApplication(client);
-    await putDraft(client, application, { signatures: { agent: dataUrl } });
+    await updateDraft(client, application, { signatures: { agent: dataUrl } });
 
     const response = await client.post(`/applications/${application.id}/packet`);
 

@@ -12,7 +12,7 @@ import {
 const WRONG_CHECKSUM_NUMBER = '400315-2999917';
 const RENEWABLE_GRADE = { grade: '3', gradeExpiry: '2027-03-10' };
 
-function validate({ card, formData, ...overrides }) {
+function validateDraft({ card, formData, ...overrides }) {
   return validateApplication({
     type: 'first',
     changeType: null,
@@ -167,11 +167,11 @@ const CASES = [
 ];
 
 for (const [title, overrides, expectedErrors] of CASES) {
-  test(title, () => assert.deepEqual(validate(overrides), expectedErrors));
+  test(title, () => assert.deepEqual(validateDraft(overrides), expectedErrors));
 }
 
 test('every error of an empty form belongs to a step that can correct it', () => {
-  const fieldErrors = validate({
+  const fieldErrors = validateDraft({
     formData: { ...EMPTY_FORM_DATA, filer: 'agent' },
     signatures: EMPTY_SIGNATURES,
     attachmentKinds: [],

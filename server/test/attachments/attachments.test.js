@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { drawSamplePdf } from '../../dev/fixtures/documents.js';
 import { createDraft } from '../support/applications.js';
+import { sendApplication } from '../support/delivery.js';
 import { createReviewedApplication, putAttachment } from '../support/packets.js';
 import { dumpDatabase } from '../support/temporaryDatabase.js';
 import { startTestServer } from '../support/testServer.js';
@@ -17,12 +18,6 @@ async function listAttachments(applicationId) {
 async function createAttachment(owner = client) {
   const { id: applicationId } = await createDraft(owner);
   return (await putAttachment(owner, { applicationId })).json();
-}
-
-async function createQueuedApplication() {
-  const { application, packet } = await createReviewedApplication(client);
-  await client.post(`/applications/${application.id}/send`, { packetId: packet.id });
-  return application;
 }
 
 async function countPageRows(attachmentId) {
@@ -94,7 +89,7 @@ test('deletes an attachment with its pages', async () => {
 });
 
 test('refuses an upload to an application that is no longer a draft', async () => {
-  const { id: applicationId } = await createQueuedApplication();
+  const { applicationId } = await sendApplication(client);
 
   const response = await putAttachment(client, { applicationId });
 
@@ -102,7 +97,7 @@ test('refuses an upload to an application that is no longer a draft', async () =
 });
 
 test('refuses a removal from an application that is no longer a draft', async () => {
-  const [attachment] = await listAttachments((await createQueuedApplication()).id);
+  const [attachment] = await listAttachments((await sendApplication(client)).applicationId);
 
   const response = await client.delete(`/attachments/${attachment.id}`);
 

@@ -87,7 +87,6 @@ const FILTER_CASES = [
   },
   { filters: { name: '사랑사랑' }, included: { name: '사랑사랑' }, excluded: [{ name: '사랑사' }] },
   { filters: { name: "a'b\\&!(" }, included: { name: "A'B\\&!(주)" }, excluded: [{ name: 'ab' }] },
-  { filters: { partnerOnly: false }, included: {}, excluded: [{ isHidden: true }] },
 ];
 
 for (const { filters, included, excluded } of FILTER_CASES) {
@@ -103,6 +102,18 @@ for (const { filters, included, excluded } of FILTER_CASES) {
     );
   });
 }
+
+test('lists other centers too when partnerOnly is false', async () => {
+  await createCenters([{ name: '늘봄', isPartner: false }]);
+
+  assert.deepEqual(await searchNames({ partnerOnly: false }), ['늘봄']);
+});
+
+test('omits a hidden center', async () => {
+  await createCenters([{ name: '늘봄' }, { name: '다솜', isHidden: true }]);
+
+  assert.deepEqual(await searchNames(), ['늘봄']);
+});
 
 test('pages through centers at equal distance without a gap or a repeat', async () => {
   const centers = Array.from({ length: 130 }, (_, index) => ({

@@ -53,12 +53,17 @@ test('shows an operator nothing that identifies the family', async () => {
   assert.doesNotMatch(body, new RegExp(`김순자|박영호|${cardId}|${client.account.id}`));
 });
 
+test('omits drafts from the fax list', async () => {
+  await createDraft(await server.createClient());
+  const operator = await server.createClient('operator');
+
+  assert.deepEqual((await operator.get('/faxes')).json().items, []);
+});
+
 test('pages through faxes that share one update time', async () => {
-  const client = await server.createClient();
   await Promise.all(
     Array.from({ length: PAGE_SIZE + 1 }, () => createApplicationWithStatus(server, 'queued')),
   );
-  await createDraft(client);
   const operator = await server.createClient('operator');
 
   const firstPage = (await operator.get('/faxes')).json();

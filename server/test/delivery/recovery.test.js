@@ -22,7 +22,7 @@ async function listAttemptStatuses() {
   return rows.map(({ status }) => status);
 }
 
-test('leaves a fax job alone until the event timeout', async () => {
+test('keeps an attempt pending until the event timeout', async () => {
   await createApplicationWithStatus(server, 'sending');
 
   await runJobsAfter(server, EVENT_TIMEOUT_MS - MINUTE_MS);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { buildJobPostFields, buildResumeFields } from '../../dev/fixtures/hiring.js';
 import { createSentOffer, createWorker } from '../support/hiring.js';
-import { listNotificationTypes } from '../support/matches.js';
+import { listRecordNotificationTypes } from '../support/matches.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -14,7 +14,7 @@ test('notifies the worker once when an offer is repeated', async () => {
   const response = await partner.put(offerPath, offerFields);
 
   assert.equal(response.json().status, 'sent');
-  assert.deepEqual(await listNotificationTypes(worker, offer), ['offerReceived']);
+  assert.deepEqual(await listRecordNotificationTypes(worker, offer), ['offerReceived']);
 });
 
 test('omits the phone and masks the licence number before the worker accepts', async () => {
@@ -52,7 +52,7 @@ for (const [action, status, notificationType] of [
     const response = await worker.post(`${offerPath}/${action}`);
 
     assert.equal(response.json().status, status);
-    assert.deepEqual(await listNotificationTypes(partner, offer), [notificationType]);
+    assert.deepEqual(await listRecordNotificationTypes(partner, offer), [notificationType]);
   });
 }
 
@@ -61,7 +61,10 @@ test('notifies the worker of a withdrawal', async () => {
 
   await partner.post(`${offerPath}/withdraw`);
 
-  assert.deepEqual(await listNotificationTypes(worker, offer), ['offerReceived', 'offerWithdrawn']);
+  assert.deepEqual(await listRecordNotificationTypes(worker, offer), [
+    'offerReceived',
+    'offerWithdrawn',
+  ]);
 });
 
 test('notifies the worker only of a save that changes the post', async () => {
@@ -70,7 +73,10 @@ test('notifies the worker only of a save that changes the post', async () => {
   await partner.put(`/job-posts/${post.id}`, buildJobPostFields());
   await partner.put(`/job-posts/${post.id}`, buildJobPostFields({ pay: 12_500 }));
 
-  assert.deepEqual(await listNotificationTypes(worker, offer), ['offerChanged', 'offerReceived']);
+  assert.deepEqual(await listRecordNotificationTypes(worker, offer), [
+    'offerChanged',
+    'offerReceived',
+  ]);
 });
 
 test('refuses a second open offer for the same post and worker', async () => {
@@ -96,7 +102,7 @@ test('withdraws a sent offer when its post closes', async () => {
   await partner.post(`/job-posts/${post.id}/close`);
 
   assert.equal((await worker.get(offerPath)).json().status, 'withdrawn');
-  assert.ok((await listNotificationTypes(worker, offer)).includes('offerWithdrawn'));
+  assert.ok((await listRecordNotificationTypes(worker, offer)).includes('offerWithdrawn'));
 });
 
 test('keeps an accepted offer when its post closes', async () => {
@@ -122,7 +128,7 @@ test('declines a sent offer and notifies the center when the worker deletes her 
   await worker.delete('/account');
 
   assert.equal((await partner.get(offerPath)).json().status, 'declined');
-  assert.deepEqual(await listNotificationTypes(partner, offer), ['offerCancelled']);
+  assert.deepEqual(await listRecordNotificationTypes(partner, offer), ['offerCancelled']);
 });
 
 test('anonymizes an accepted offer when the worker deletes her account', async () => {

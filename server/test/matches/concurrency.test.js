@@ -5,7 +5,11 @@ import { buildMatchFields } from '../../dev/fixtures/matches.js';
 import { tasks } from '../../src/modules/matches/jobs.js';
 import { createCard } from '../support/cards.js';
 import { raceForRow } from '../support/lockQueue.js';
-import { createPartner, createRequestedMatch, listNotificationTypes } from '../support/matches.js';
+import {
+  createPartner,
+  createRequestedMatch,
+  listRecordNotificationTypes,
+} from '../support/matches.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
@@ -45,7 +49,7 @@ test('tells the center when its accept loses to a cancellation', async () => {
   const [, acceptResponse] = await runRace(cancel, accept);
 
   assert.equal(acceptResponse.json().code, 'match_cancelled');
-  assert.deepEqual(await listNotificationTypes(family, match), []);
+  assert.deepEqual(await listRecordNotificationTypes(family, match), []);
 });
 
 test('still cancels when the cancellation is just behind an accept', async () => {
@@ -63,7 +67,7 @@ test('tells the center when its accept loses to expiry', async () => {
   const [, acceptResponse] = await runRace(expire, accept);
 
   assert.equal(acceptResponse.json().code, 'match_expired');
-  assert.deepEqual(await listNotificationTypes(family, match), ['matchExpired']);
+  assert.deepEqual(await listRecordNotificationTypes(family, match), ['matchExpired']);
 });
 
 test('does not expire a request when expiry is just behind an accept', async () => {
@@ -72,7 +76,7 @@ test('does not expire a request when expiry is just behind an accept', async () 
   await runRace(accept, expire);
 
   assert.equal((await family.get(matchPath)).json().status, 'accepted');
-  assert.deepEqual(await listNotificationTypes(family, match), ['matchAccepted']);
+  assert.deepEqual(await listRecordNotificationTypes(family, match), ['matchAccepted']);
 });
 
 test('tells the family when its cancellation loses to expiry', async () => {
@@ -89,7 +93,7 @@ test('keeps the first of two concurrent answers', async () => {
   const [, declineResponse] = await runRace(accept, decline);
 
   assert.equal(declineResponse.json().code, 'match_accepted');
-  assert.deepEqual(await listNotificationTypes(family, match), ['matchAccepted']);
+  assert.deepEqual(await listRecordNotificationTypes(family, match), ['matchAccepted']);
 });
 
 test('opens one of 20 concurrent requests for the same card and center', async () => {

@@ -7,7 +7,7 @@ import {
   createAcceptedMatch,
   createPartner,
   createRequestedMatch,
-  listNotificationTypes,
+  listRecordNotificationTypes,
   requestMatch,
 } from '../support/matches.js';
 import { dumpDatabase } from '../support/temporaryDatabase.js';
@@ -70,7 +70,7 @@ test('cancels an open match and notifies the center on account deletion', async 
   await family.delete('/account');
 
   assert.equal((await partner.get(matchPath)).json().status, 'cancelled');
-  assert.ok((await listNotificationTypes(partner, match)).includes('matchCancelled'));
+  assert.ok((await listRecordNotificationTypes(partner, match)).includes('matchCancelled'));
 });
 
 test("erases the note of a deleted card's match and keeps the other card's match", async () => {

@@ -4,7 +4,7 @@ import { tasks } from '../../src/modules/matches/jobs.js';
 import {
   createAcceptedMatch,
   createRequestedMatch,
-  listNotificationTypes,
+  listRecordNotificationTypes,
   requestMatch,
 } from '../support/matches.js';
 import { DAY_MS, startTestServer } from '../support/testServer.js';
@@ -35,8 +35,8 @@ test('notifies both sides once, however often the job runs', async () => {
 
   await Promise.all([tasks.expireMatchRequests(server), tasks.expireMatchRequests(server)]);
 
-  assert.deepEqual(await listNotificationTypes(family, match), ['matchExpired']);
-  assert.deepEqual(await listNotificationTypes(partner, match), [
+  assert.deepEqual(await listRecordNotificationTypes(family, match), ['matchExpired']);
+  assert.deepEqual(await listRecordNotificationTypes(partner, match), [
     'matchRequested',
     'matchUnanswered',
   ]);
@@ -67,5 +67,5 @@ test('expires an overdue request whose family has deleted its account', async ()
 
   await tasks.expireMatchRequests(server);
 
-  assert.ok((await listNotificationTypes(partner, match)).includes('matchUnanswered'));
+  assert.ok((await listRecordNotificationTypes(partner, match)).includes('matchUnanswered'));
 });

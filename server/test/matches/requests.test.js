@@ -10,7 +10,7 @@ import {
   createAcceptedMatch,
   createPartner,
   createRequestedMatch,
-  listNotificationTypes,
+  listRecordNotificationTypes,
   requestMatch,
 } from '../support/matches.js';
 import { MINUTE_MS, startTestServer } from '../support/testServer.js';
@@ -44,7 +44,7 @@ test('notifies the center once when a request is repeated', async () => {
   const response = await putMatch(family, match);
 
   assert.equal(response.statusCode, 200);
-  assert.deepEqual(await listNotificationTypes(partner, match), ['matchRequested']);
+  assert.deepEqual(await listRecordNotificationTypes(partner, match), ['matchRequested']);
 });
 
 test('records the disclosure consent for the match', async () => {
@@ -125,7 +125,7 @@ for (const [action, status, notificationType] of [
     const response = await partner.post(`${matchPath}/${action}`);
 
     assert.equal(response.json().status, status);
-    assert.deepEqual(await listNotificationTypes(family, match), [notificationType]);
+    assert.deepEqual(await listRecordNotificationTypes(family, match), [notificationType]);
   });
 }
 
@@ -134,7 +134,7 @@ test('notifies the center of a cancellation', async () => {
 
   await family.post(`${matchPath}/cancel`);
 
-  assert.deepEqual(await listNotificationTypes(partner, match), [
+  assert.deepEqual(await listRecordNotificationTypes(partner, match), [
     'matchCancelled',
     'matchRequested',
   ]);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_FAX_ATTEMPT_COUNT } from '@naranhi/domain';
 import { buildApplicationFields } from '../../dev/fixtures/applications.js';
 import { buildCardFields } from '../../dev/fixtures/cards.js';
 import { buildArticleFields, buildEventFields } from '../../dev/fixtures/content.js';
@@ -13,9 +14,11 @@ import {
 } from '../../dev/fixtures/matches.js';
 import { buildDetailedTestFields } from '../../dev/fixtures/testResults.js';
 import { generatePhone } from '../../dev/fixtures/users.js';
+import { failAttempts, sendApplication } from '../support/delivery.js';
 import { createSentOffer } from '../support/hiring.js';
-import { createClaimant, createRecord, requestMatch } from '../support/matches.js';
+import { createClaimant, requestMatch } from '../support/matches.js';
 import { createPopulatedFamily } from '../support/populatedAccount.js';
+import { createRecord } from '../support/records.js';
 import { buildExample } from './inputs.js';
 
 // These treat a known id as a repeat and can skip the body, so each request gets a new id.
@@ -38,6 +41,8 @@ async function createRecords(server) {
   const [draftId, , sentApplicationId] = applicationIds;
   const match = await requestMatch(family, { cardId: card.id, centerId: center.centerId });
   const operator = await server.createClient('operator');
+  const failedDelivery = await sendApplication(family, { cardId: card.id });
+  await failAttempts(server, MAX_FAX_ATTEMPT_COUNT);
 
   const ids = {
     applications: draftId,
@@ -48,6 +53,7 @@ async function createRecords(server) {
     centers: center.centerId,
     events: (await createRecord(operator, '/events', buildEventFields(server.clock.now()))).id,
     faxes: sentApplicationId,
+    failedFaxes: failedDelivery.applicationId,
     'job-posts': post.id,
     matches: match.id,
     notifications: (await family.get('/notifications')).json().items[0].id,
@@ -65,6 +71,7 @@ async function buildValidBodies(server, { clients, ids }) {
   const phone = generatePhone();
   return {
     confirmBranchRoute: buildBranchRouteFields(),
+    markFiledElsewhere: { filedDate: '2027-01-09' },
     recordDecision: buildDecisionFields('2027-01-09'),
     requestMatch: buildMatchFields({ cardId, centerId: ids.centers }),
     requestSignInCode: { phone },
@@ -90,14 +97,19 @@ async function buildValidBodies(server, { clients, ids }) {
   };
 }
 
+/** Returns the key in `ids` of the record whose state admits the operation at `path`. */
+function getCollectionName(path) {
+  if (path.endsWith('/filed-elsewhere')) return 'failedFaxes';
+  return /\/(delivery|follow-up|decision|doctor-note)$/.test(path) ? 'faxes' : path.split('/')[1];
+}
+
 /** Creates records, so that a request with one malformed field gets past every other check. */
 export async function createScenario(server) {
   const { clients, ids } = await createRecords(server);
   const validBodies = await buildValidBodies(server, { clients, ids });
 
   function buildValidInput({ operationId, path, schemas }) {
-    const needsSentApplication = /\/(delivery|follow-up|decision|doctor-note)$/.test(path);
-    const recordId = ids[needsSentApplication ? 'faxes' : path.split('/')[1]];
+    const recordId = ids[getCollectionName(path)];
     const id = CREATING_OPERATION_IDS.includes(operationId) || !recordId ? randomUUID : recordId;
     return {
       params: { ...buildExample(schemas.params), id, regionCode, year: 2027 },

@@ -3,12 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { insertCenter } from '../../dev/fixtures/centers.js';
 import { buildClaimFields, buildRegistrationFields } from '../../dev/fixtures/matches.js';
-import {
-  createClaimant,
-  createPartner,
-  createRecord,
-  listNotificationTypes,
-} from '../support/matches.js';
+import { createClaimant, createPartner, listRecordNotificationTypes } from '../support/matches.js';
+import { createRecord } from '../support/records.js';
 import { dumpDatabase } from '../support/temporaryDatabase.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -34,7 +30,7 @@ test('notifies an operator once when a claim is repeated', async () => {
 
   await put(`/center-claims/${claim.id}`, buildClaimFields({ centerId }));
 
-  assert.deepEqual(await listNotificationTypes(newOperator, claim), ['claimSubmitted']);
+  assert.deepEqual(await listRecordNotificationTypes(newOperator, claim), ['claimSubmitted']);
 });
 
 test('makes the center a partner and notifies the account on approval', async () => {
@@ -43,7 +39,7 @@ test('makes the center a partner and notifies the account on approval', async ()
   await reviewClaim(claimant.claim, 'approve');
 
   assert.equal((await operator.get(`/centers/${claimant.centerId}`)).json().isPartner, true);
-  assert.deepEqual(await listNotificationTypes(claimant, claimant.claim), ['claimApproved']);
+  assert.deepEqual(await listRecordNotificationTypes(claimant, claimant.claim), ['claimApproved']);
 });
 
 test('logs a repeated review once', async () => {
@@ -163,6 +159,7 @@ test('names each missing field of a registration', async () => {
 });
 
 test("searches claims by the literal text of the center's name", async () => {
+  await putClaim(buildRegistrationFields({ name: '안심 재가센터' }));
   const claim = await putClaim(buildRegistrationFields({ name: '100% 안심 센터' }));
 
   const response = await operator.get(`/center-claims?name=${encodeURIComponent('%안심')}`);

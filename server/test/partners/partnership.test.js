@@ -8,8 +8,9 @@ import {
   createAcceptedMatch,
   createClaimant,
   createPartner,
-  listNotificationTypes,
+  listRecordNotificationTypes,
 } from '../support/matches.js';
+import { toRequestSender } from '../support/packets.js';
 import { dumpDatabase } from '../support/temporaryDatabase.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -59,7 +60,7 @@ for (const [cause, endPartnership] of [
 
     const { status, cancelledBy } = (await family.get(matchPath)).json();
     assert.deepEqual({ status, cancelledBy }, { status: 'cancelled', cancelledBy: 'center' });
-    assert.ok((await listNotificationTypes(family, match)).includes('matchEnded'));
+    assert.ok((await listRecordNotificationTypes(family, match)).includes('matchEnded'));
   });
 
   test(`closes the posts, withdraws the offers and notifies the workers on ${cause}`, async () => {
@@ -69,14 +70,14 @@ for (const [cause, endPartnership] of [
 
     const { status, jobPost } = (await worker.get(offerPath)).json();
     assert.deepEqual([jobPost.status, status], ['closed', 'withdrawn']);
-    assert.ok((await listNotificationTypes(worker, offer)).includes('offerWithdrawn'));
+    assert.ok((await listRecordNotificationTypes(worker, offer)).includes('offerWithdrawn'));
   });
 
   test(`restores the listed center on ${cause}`, async () => {
     const claimant = await createClaimant(server);
     const listedCenter = await getCenter(claimant);
-    await operator.post(`/center-claims/${claimant.claim.id}/approve`);
-    await claimant.put('/partner/profile', buildProfileFields());
+    await toRequestSender(operator)('POST', `/center-claims/${claimant.claim.id}/approve`);
+    await toRequestSender(claimant)('PUT', '/partner/profile', buildProfileFields());
 
     await endPartnership(claimant);
 
@@ -95,7 +96,7 @@ for (const [cause, endPartnership] of [
 test("erases the account's own number from the center's profile on account deletion", async () => {
   const partner = await createPartner(server);
   const { phone } = partner.account;
-  await partner.put('/partner/profile', buildProfileFields({ phone }));
+  await toRequestSender(partner)('PUT', '/partner/profile', buildProfileFields({ phone }));
 
   await partner.delete('/account');
 

@@ -35,7 +35,9 @@ test('finishes a request in progress on SIGTERM, then exits with 0', async (cont
     headers: { 'content-type': 'application/json' },
     body: JSON.stringify({ phone: '01003456789' }),
   });
-  const [, kannelResponse] = await once(kannelServer, 'request');
+  const [, kannelResponse] = await once(kannelServer, 'request', {
+    signal: AbortSignal.timeout(60_000),
+  });
 
   const exitCodePromise = stopServer();
   await waitUntil(() =>

@@ -24,7 +24,13 @@ export async function createDraft(client, overrides = {}) {
   const cardId =
     overrides.cardId ?? (await createCard(client, type === 'first' ? {} : RENEWABLE_GRADE)).id;
 
-  const response = await putDraft(client, { id: randomUUID(), cardId }, overrides);
+  const draft = { id: randomUUID(), cardId };
+  await updateDraft(client, draft, overrides);
+  return readApplication(client, draft);
+}
+
+/** Like `putDraft`, and asserts that the server accepts the request. */
+export async function updateDraft(client, draft, overrides) {
+  const response = await putDraft(client, draft, overrides);
   assert.equal(response.statusCode, 200, response.body);
-  return readApplication(client, response.json());
 }

@@ -1,9 +1,6 @@
-import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { buildCardFields } from '../../dev/fixtures/cards.js';
+import { createRecord } from './records.js';
 
-export async function createCard(client, overrides) {
-  const response = await client.put(`/cards/${randomUUID()}`, buildCardFields(overrides));
-  assert.equal(response.statusCode, 200, response.body);
-  return response.json();
+export function createCard(client, overrides) {
+  return createRecord(client, '/cards', buildCardFields(overrides));
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { buildJobPostFields, buildResumeFields } from '../../dev/fixtures/hiring.js';
-import { createPartner, createRecord } from './matches.js';
+import { createPartner } from './matches.js';
+import { createRecord } from './records.js';
 
 export function createJobPost(partner, overrides) {
   return createRecord(partner, '/job-posts', buildJobPostFields(overrides));

@@ -1,15 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { waitUntil } from './waitUntil.js';
 
-const POLL_INTERVAL_MS = 5;
-const TIMEOUT_MS = 20_000;
-
-async function waitForBlockedQueries(database, expectedCount) {
-  const signal = AbortSignal.timeout(TIMEOUT_MS);
+function waitForBlockedQueries(database, expectedCount) {
   const sql = `SELECT count(*) FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  while ((await database.queryRow(sql)).count < expectedCount) {
-    await sleep(POLL_INTERVAL_MS, null, { signal });
-  }
+  const areBlocked = async () => (await database.queryRow(sql)).count >= expectedCount;
+  return waitUntil(areBlocked, { intervalMs: 5 });
 }
 
 /**

@@ -1,19 +1,12 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { insertCenter } from '../../dev/fixtures/centers.js';
 import { buildClaimFields, buildMatchFields } from '../../dev/fixtures/matches.js';
 import { reviewClaim } from '../../src/modules/partners/reviewService.js';
 import { createCard } from './cards.js';
-
-/** Sends `PUT <collectionPath>/<new id>`, and returns the created record. */
-export async function createRecord(client, collectionPath, fields) {
-  const response = await client.put(`${collectionPath}/${randomUUID()}`, fields);
-  assert.equal(response.statusCode, 200, response.body);
-  return response.json();
-}
+import { createRecord } from './records.js';
 
 /** Returns the types of the notifications of `client` about `record`, sorted by name. */
-export async function listNotificationTypes(client, record) {
+export async function listRecordNotificationTypes(client, record) {
   const { items } = (await client.get('/notifications')).json();
   return items
     .filter(({ targetId }) => targetId === record.id)

@@ -33,15 +33,13 @@ export async function startProductionServer(environment) {
     return exitPromise;
   }
 
-  const logLines = [];
   const listeningPromise = new Promise((resolve) => {
     createInterface(serverProcess.stdout).on('line', (line) => {
-      logLines.push(line);
       const match = /Server listening at ([^"]+)/.exec(line);
       if (match) resolve(match[1]);
     });
   });
   const baseUrl = await Promise.race([listeningPromise, exitPromise.then(() => null)]);
   if (!baseUrl) throw new Error(`Exit code ${await exitPromise}: ${await errorOutputPromise}`);
-  return { baseUrl, logLines, stopServer };
+  return { baseUrl, stopServer };
 }

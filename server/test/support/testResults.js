@@ -1,10 +1,6 @@
-import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { buildDetailedTestFields } from '../../dev/fixtures/testResults.js';
+import { createRecord } from './records.js';
 
-export async function createTestResult(client, overrides) {
-  const fields = buildDetailedTestFields(overrides);
-  const response = await client.put(`/test-results/${randomUUID()}`, fields);
-  assert.equal(response.statusCode, 200, response.body);
-  return response.json();
+export function createTestResult(client, overrides) {
+  return createRecord(client, '/test-results', buildDetailedTestFields(overrides));
 }

@@ -137,6 +137,8 @@ for (const [recordName, getPath] of [
 
     const response = await putVoiceResult(client, { cardId: card.id });
 
+    const sql = 'SELECT FROM voice_results WHERE owner_id = $1';
     assert.equal(response.statusCode, 404);
+    assert.equal(await server.database.queryRow(sql, [client.account.id]), null);
   });
 }

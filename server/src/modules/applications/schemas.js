@@ -32,7 +32,7 @@ const signatureSchema = allowNull({
 const signaturesSchema = defineObject({}, { applicant: signatureSchema, agent: signatureSchema });
 const unconfirmedFileIdsSchema = {
   ...defineArray(uuidSchema, MAX_UNCONFIRMED_FILE_COUNT),
-  description: 'The IDs that were attached before the filer changed, until the user confirms them',
+  description: 'The identity documents that predate a change of filer and are not yet confirmed',
 };
 const typeSchema = defineEnum(APPLICATION_TYPES);
 const changeTypeSchema = allowNull(defineEnum(CHANGE_TYPES));
