@@ -21,7 +21,7 @@ export function PushEffects() {
   useEffect(() => push.subscribeToArrivals(refreshInbox), [push]);
   useEffect(() => push.subscribeToOpens(openNotification), [openNotification, push]);
 
-  // An offline sign-out cannot tell the server, so the phone also gives up its token.
+  // An offline sign-out cannot tell the server, so the phone also unregisters its token.
   useEffect(
     () => () => {
       if (!useAuthStore.getState().account) push.unregister();

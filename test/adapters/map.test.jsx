@@ -26,7 +26,7 @@ async function renderMap(props) {
   return screen.getByLabelText('Map');
 }
 
-test.each([true, false])('isAvailable is %s when the key of this platform is', (hasKey) => {
+test.each([true, false])('isAvailable follows the Maps key of this platform (%s)', (hasKey) => {
   Constants.expoConfig.extra.hasGoogleMapsKey = {
     ios: !hasKey,
     android: !hasKey,

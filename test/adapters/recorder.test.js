@@ -122,15 +122,28 @@ test.each([true, false])(
   },
 );
 
-test('reports the end of playback, and releases the player when stopped', async () => {
+describe('playback', () => {
   const player = { addListener: jest.fn(), play: jest.fn(), pause: jest.fn(), release: jest.fn() };
   const onEnd = jest.fn();
-  Audio.createAudioPlayer.mockReturnValue(player);
-  const stopPlayback = await createRecorder().startPlayback(FILE_URI, { onEnd });
 
-  player.addListener.mock.lastCall[1]({ didJustFinish: true });
-  stopPlayback();
+  function startPlayback() {
+    Audio.createAudioPlayer.mockReturnValue(player);
+    return createRecorder().startPlayback(FILE_URI, { onEnd });
+  }
 
-  expect(onEnd).toHaveBeenCalled();
-  expect(player.release).toHaveBeenCalled();
+  test('reports its end', async () => {
+    await startPlayback();
+
+    player.addListener.mock.lastCall[1]({ didJustFinish: true });
+
+    expect(onEnd).toHaveBeenCalled();
+  });
+
+  test('releases the player when stopped', async () => {
+    const stopPlayback = await startPlayback();
+
+    stopPlayback();
+
+    expect(player.release).toHaveBeenCalled();
+  });
 });

@@ -1,15 +1,13 @@
 import { cleanup, screen, waitFor } from '@testing-library/react-native';
 import { APPLICANT_RESIDENT_NUMBER } from '@/server/dev/fixtures/formData';
-import {
-  APPLICATION_ID,
-  buildApplication,
-  pressButton,
-  renderApplicationScreen,
-} from '../support/applications';
+import { APPLICATION_ID, buildApplication, renderApplicationScreen } from '../support/applications';
 import { failWithNetworkError, respondWithError } from '../support/mockApi';
+import { readOutboxEntries } from '../support/outbox';
+import { pressButton } from '../support/queries';
+import { queryClient } from '@/services/queryClient';
 
 const NEW_RESIDENT_NUMBER = '380701-1999990';
-const OUTBOX_PATH = 'accounts/account-1/outbox.json';
+const READ_CACHE_PATH = 'accounts/account-1/readCache.json';
 const SEND_ROUTE = `POST /applications/${APPLICATION_ID}/send`;
 
 async function renderForm(overrides, options) {
@@ -33,11 +31,9 @@ async function waitForSavedBody(api) {
 test('writes resident numbers to the secure store and to no file', async () => {
   const { adapters } = await renderWithTypedNumber(NEW_RESIDENT_NUMBER);
   const { files } = adapters.storage;
-  await waitFor(() =>
-    expect(files.get('accounts/account-1/readCache.json')).toContain(APPLICATION_ID),
-  );
+  await waitFor(() => expect(files.get(READ_CACHE_PATH)).toContain(APPLICATION_ID));
 
-  expect(files.get(OUTBOX_PATH)).toContain('박영호');
+  expect(JSON.stringify(readOutboxEntries(adapters))).toContain('박영호');
   expect([...files.values()].join()).not.toMatch(/\d{6}-[12]9999\d\d/);
   expect([...adapters.secureStore.items.values()].join()).toContain(NEW_RESIDENT_NUMBER);
 });
@@ -53,9 +49,19 @@ test('sends a changed resident number with the draft, and without the old signat
 
 test('reopens an unsynced draft after a restart without the server', async () => {
   const { adapters } = await renderWithTypedNumber(NEW_RESIDENT_NUMBER);
+  await waitFor(() =>
+    expect(adapters.storage.files.get(READ_CACHE_PATH)).toContain('"queryKey":["cards"]'),
+  );
   await cleanup();
+  queryClient.clear();
+  const handlers = {
+    'GET /cards': failWithNetworkError,
+    'GET /applications': failWithNetworkError,
+    'GET /applications/:id': failWithNetworkError,
+    'GET /applications/:id/attachments': failWithNetworkError,
+  };
 
-  await renderForm({}, { adapters, handlers: { 'GET /applications/:id': failWithNetworkError } });
+  await renderForm({}, { adapters, handlers });
 
   expect(screen.getByLabelText('Resident number')).toHaveDisplayValue('380701-1******');
 });
@@ -92,7 +98,7 @@ test('drops an edit that the server refuses because the application was sent', a
 
   const { adapters } = await renderWithTypedNumber(NEW_RESIDENT_NUMBER, { handlers });
 
-  await waitFor(() => expect(adapters.storage.files.get(OUTBOX_PATH)).toContain('"entries":[]'));
+  await waitFor(() => expect(readOutboxEntries(adapters)).toEqual([]));
 });
 
 test('Back opens the previous step', async () => {

@@ -1,7 +1,8 @@
 import { addDays, getSeoulDate } from '@naranhi/domain';
 import { screen } from '@testing-library/react-native';
-import { buildApplication, pressButton, renderApplicationScreen } from '../support/applications';
+import { buildApplication, renderApplicationScreen } from '../support/applications';
 import { buildList } from '../support/mockApi';
+import { pressButton } from '../support/queries';
 
 const SENT_APPLICATION = buildApplication({
   status: 'sent',

@@ -1,5 +1,5 @@
 import { buildTestResult } from '@naranhi/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { TestResultScreen } from '@/app/assessments/results/TestResultScreen';
 import { TestSummaryScreen } from '@/app/assessments/summary/TestSummaryScreen';
 import { TestsScreen } from '@/app/assessments/tab/TestsScreen';
@@ -10,7 +10,9 @@ import {
 } from '@/server/dev/fixtures/testResults';
 import { buildCard } from '../support/fixtures';
 import { buildList } from '../support/mockApi';
+import { readOutboxEntries } from '../support/outbox';
 import { renderScreen } from '../support/renderScreen';
+import { queryClient } from '@/services/queryClient';
 
 function buildResult(fields) {
   return {
@@ -74,8 +76,7 @@ test('deletes a result through the outbox after confirmation', async () => {
   await user.press(await screen.findByRole('button', { name: 'Delete this result' }));
   await user.press(screen.getByRole('button', { name: 'Delete' }));
 
-  const { state } = JSON.parse(adapters.storage.readText('accounts/account-1/outbox.json'));
-  expect(state.entries).toMatchObject([
+  expect(readOutboxEntries(adapters)).toMatchObject([
     { resource: 'test-results', id: 'result-1', method: 'DELETE' },
   ]);
 });
@@ -127,4 +128,17 @@ test('a result without a card can be assigned to one', async () => {
   await user.press(screen.getByRole('radio', { name: '김순자' }));
 
   expect(await screen.findByText("It's on the family card.")).toBeOnTheScreen();
+});
+
+test('the tab does not report an empty history while the voice results load', async () => {
+  await renderResult(TestsScreen, {
+    handlers: {
+      'GET /test-results': buildList([]),
+      'GET /voice-results': () => new Promise(() => {}),
+    },
+  });
+
+  await waitFor(() => expect(queryClient.getQueryData(['test-results'])).toEqual([]));
+
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });

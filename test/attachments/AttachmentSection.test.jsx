@@ -4,6 +4,7 @@ import { AttachmentEffects } from '@/app/applications/attachments/AttachmentEffe
 import { AttachmentSection } from '@/app/applications/attachments/AttachmentSection';
 import { queryClient } from '@/services/queryClient';
 import { buildList, failWithNetworkError, respondWithError } from '../support/mockApi';
+import { findButton } from '../support/queries';
 import { renderScreen } from '../support/renderScreen';
 
 const UPLOAD_ROUTE = 'PUT /attachments/:id';
@@ -46,7 +47,6 @@ function renderSection(handlers, adapters) {
   });
 }
 
-const findButton = (name) => screen.findByRole('button', { name });
 const findUploadedPhoto = () => findButton('Fax preview of Photo 1');
 
 async function takePhoto(user) {
@@ -209,5 +209,8 @@ test("keeps the files of a doctor's note, which the list of applications omits",
     'GET /applications/draft-1': DRAFT,
   });
 
+  await waitFor(() =>
+    expect(queryClient.getQueryData(['applications', DRAFT.id, 'status'])).toBe('draft'),
+  );
   expect(listStoredFiles(adapters)).toHaveLength(1);
 });

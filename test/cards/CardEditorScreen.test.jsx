@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { CardEditorScreen } from '@/app/cards/CardEditorScreen';
 import { buildCard } from '../support/fixtures';
 import { buildList } from '../support/mockApi';
+import { readOutboxEntries } from '../support/outbox';
 import { renderScreen } from '../support/renderScreen';
 
 async function renderExistingCard() {
@@ -11,10 +12,6 @@ async function renderExistingCard() {
   });
   await screen.findByLabelText('Name');
   return result;
-}
-
-function readOutboxEntries({ storage }) {
-  return JSON.parse(storage.readText('accounts/account-1/outbox.json'))?.state.entries ?? [];
 }
 
 test('keeps the typed text and shows an inline error for an invalid date', async () => {

@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { AddressField } from '@/components';
 import { buildList, respondWithError } from '../support/mockApi';
+import { findButton } from '../support/queries';
 import { renderScreen } from '../support/renderScreen';
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 describe('address sheet', () => {
   async function searchAddress(handler) {

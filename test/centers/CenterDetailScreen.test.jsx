@@ -4,12 +4,11 @@ import { CenterDetailScreen } from '@/app/centers/detail/CenterDetailScreen';
 import { Screen } from '@/components';
 import { buildCenter } from '@/server/dev/fixtures/centers';
 import { buildList } from '../support/mockApi';
+import { findButton } from '../support/queries';
 import { renderScreen } from '../support/renderScreen';
 
 const CENTER = buildCenter({ id: 'center-1', area: '효자동1가', distanceMeters: 1640 });
 const OPEN_MATCH = { id: 'match-1', centerId: 'center-1', cardId: 'card-1', status: 'requested' };
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function renderDetail(overrides, matches = [], screens) {
   return renderScreen(CenterDetailScreen, {

@@ -6,6 +6,7 @@ import { buildCenter } from '@/server/dev/fixtures/centers';
 import { createMockAdapters } from '../support/adapters';
 import { buildCard } from '../support/fixtures';
 import { buildList, respondWithError } from '../support/mockApi';
+import { findButton } from '../support/queries';
 import { renderScreen } from '../support/renderScreen';
 
 const CENTER = buildCenter({ id: 'center-1', area: '효자동1가', distanceMeters: 1640 });
@@ -15,8 +16,6 @@ const SEARCH_HANDLERS = {
   'GET /centers': buildList([CENTER]),
   'GET /center-points': buildList([POINT], { isComplete: true }),
 };
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 async function renderSearch(handlers, adapters) {
   const result = await renderScreen(CenterSearchScreen, {
@@ -102,10 +101,14 @@ describe('search', () => {
   });
 
   test('keeps the filters and offers Retry when the search fails', async () => {
-    await renderSearch({ 'GET /centers': respondWithError(500, 'internal_error') });
+    const { api, user } = await renderSearch();
+    await findButton(/햇살/);
+    api.handlers['GET /centers'] = respondWithError(500, 'internal_error');
+
+    await user.press(screen.getByRole('checkbox', { name: 'Partner only' }));
 
     expect(await findButton('Retry')).toBeOnTheScreen();
-    expect(screen.getByRole('checkbox', { name: 'Partner only' })).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Partner only' })).toBeChecked();
   });
 
   test('offers the next radius when nothing matches', async () => {

@@ -10,6 +10,7 @@ const announceMock =
 const listAnnouncements = () => announceMock.mock.calls.map(([message]) => message);
 
 beforeAll(() => applyLanguage('en'));
+afterEach(() => jest.restoreAllMocks());
 
 test('each field error is announced with its label', async () => {
   await render(
@@ -47,6 +48,7 @@ test('a Notice without a role is not announced', async () => {
 });
 
 test('a message that appears twice at once is announced once', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   await render(
     <>
       <Notice role="status" title="Offline" />

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { DoctorNoteScreen } from '@/app/delivery/followUp/DoctorNoteScreen';
-import { pressButton } from '../support/applications';
 import { buildList, respondWithError } from '../support/mockApi';
+import { pressButton } from '../support/queries';
 import { renderScreen } from '../support/renderScreen';
 
 const PATH = '/applications/note-1';

@@ -9,6 +9,7 @@ import { ResumeEditorScreen } from '@/app/hiring/worker/ResumeEditorScreen';
 import { buildJobPostFields, buildResumeFields } from '@/server/dev/fixtures/hiring';
 import { buildAccount } from '../support/fixtures';
 import { buildList, respondWithError } from '../support/mockApi';
+import { findButton } from '../support/queries';
 import { renderScreen } from '../support/renderScreen';
 
 const workerAccount = buildAccount({ role: 'worker' });
@@ -19,8 +20,6 @@ const post = buildJobPostFields({
   hoursPerWeek: 14,
   center: { name: '햇살센터', address: '전주시', phone: '0630001234' },
 });
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function renderJobPostEditor() {
   return renderScreen(JobPostEditorScreen, {
@@ -127,7 +126,7 @@ test("calls the center's number from a job", async () => {
   expect(adapters.linking.callPhone).toHaveBeenCalledWith('0630001234');
 });
 
-test('shows the withdrawal when an accept loses to it', async () => {
+test('shows the withdrawal when accepting returns offer_withdrawn', async () => {
   const { api, user } = await renderScreen(ReceivedOfferScreen, {
     account: workerAccount,
     params: { offerId: 'offer-1' },

@@ -5,6 +5,7 @@ import { HomeScreen } from '@/app/home/HomeScreen';
 import { createMockAdapters } from '../support/adapters';
 import { buildCard } from '../support/fixtures';
 import { buildList, respondWithError } from '../support/mockApi';
+import { writeOutboxEntries } from '../support/outbox';
 import { renderScreen } from '../support/renderScreen';
 
 test('loads the cards on Retry after an error', async () => {
@@ -59,10 +60,7 @@ test('shows a rejected write with its cause', async () => {
   const entries = [
     { resource: 'cards', id: 'card-1', method: 'PUT', body: buildCard(), revision: 1, rejection },
   ];
-  adapters.storage.writeText(
-    'accounts/account-1/outbox.json',
-    JSON.stringify({ version: 1, state: { entries } }),
-  );
+  writeOutboxEntries(adapters, entries);
 
   await renderScreen(HomeScreen, { adapters });
 

@@ -9,6 +9,7 @@ import { PartnersScreen } from '@/app/partners/PartnersScreen';
 import { createMockAdapters } from '../support/adapters';
 import { buildAccount, buildCard } from '../support/fixtures';
 import { buildList } from '../support/mockApi';
+import { findButton } from '../support/queries';
 import { renderScreen } from '../support/renderScreen';
 
 const center = { id: 'center-1', name: '햇살센터', address: '전주시', types: ['homeVisitCare'] };
@@ -22,7 +23,6 @@ const pendingClaim = {
   createdAt: '2027-01-09T03:00:00.000Z',
 };
 
-const findButton = (name) => screen.findByRole('button', { name });
 const findConsent = (name) =>
   screen.findByRole('checkbox', { name: new RegExp(`${name}.*햇살센터`) });
 

@@ -4,10 +4,12 @@ import { NotificationSettings } from '@/app/push/NotificationSettings';
 import { PushEffects } from '@/app/push/PushEffects';
 import { PushPrompt } from '@/app/push/PushPrompt';
 import { NotificationTypesProvider } from '@/contexts/NotificationTypesContext';
+import { queryClient } from '@/services/queryClient';
 import { clearCredentials } from '@/stores/authStore';
 import { createMockAdapters } from '../support/adapters';
 import { createMockPush } from '../support/adapters/push';
 import { buildAccount } from '../support/fixtures';
+import { findButton } from '../support/queries';
 import { renderScreen } from '../support/renderScreen';
 
 const NOTIFICATION_TYPES = {
@@ -33,7 +35,6 @@ function renderWithPush(component, push = createMockPush(), handlers = {}) {
   });
 }
 
-const findButton = (name) => screen.findByRole('button', { name });
 const listTokens = (api) => api.listRequests('PUT /push-device').map(({ body }) => body.token);
 
 describe('PushEffects', () => {
@@ -56,7 +57,16 @@ describe('PushEffects', () => {
     expect(navigate).toHaveBeenCalledWith('Record', { targetId: 'record-1' });
   });
 
-  test('gives up the token when the session ends', async () => {
+  test('marks the inbox as stale when a push arrives', async () => {
+    const { adapters } = await renderWithPush(Effects);
+    queryClient.setQueryData(['notifications', 'list'], []);
+
+    await act(() => adapters.push.receiveNotification());
+
+    expect(queryClient.getQueryState(['notifications', 'list']).isInvalidated).toBe(true);
+  });
+
+  test('unregisters the token when the session ends', async () => {
     const { adapters } = await renderWithPush(Effects);
 
     await act(() => clearCredentials(adapters.secureStore));
@@ -67,13 +77,14 @@ describe('PushEffects', () => {
 
 describe('NotificationSettings', () => {
   test('turns notifyOn off', async () => {
-    const { user } = await renderWithPush(NotificationSettings, undefined, {
+    const { api, user } = await renderWithPush(NotificationSettings, undefined, {
       'PATCH /account': ({ body }) => buildAccount(body),
     });
 
     await user.press(screen.getByRole('switch'));
 
     expect(await screen.findByText('Updates still arrive in your inbox')).toBeOnTheScreen();
+    expect(api.listRequests('PATCH /account')).toMatchObject([{ body: { notifyOn: false } }]);
   });
 
   test('restores the switch and shows the error when the save fails', async () => {

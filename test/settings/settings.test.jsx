@@ -5,6 +5,7 @@ import { ProfileScreen } from '@/app/settings/ProfileScreen';
 import { SettingsScreen } from '@/app/settings/SettingsScreen';
 import { createMockAdapters } from '../support/adapters';
 import { buildAccount } from '../support/fixtures';
+import { writeOutboxEntries } from '../support/outbox';
 import { renderScreen } from '../support/renderScreen';
 
 test('switches the language at once', async () => {
@@ -17,10 +18,7 @@ test('switches the language at once', async () => {
 
 test('warns about unsynced work before signing out', async () => {
   const adapters = createMockAdapters();
-  adapters.storage.writeText(
-    'accounts/account-1/outbox.json',
-    JSON.stringify({ version: 1, state: { entries: [{ id: 'card-1' }] } }),
-  );
+  writeOutboxEntries(adapters, [{ id: 'card-1' }]);
   const { user } = await renderScreen(ProfileScreen, { adapters });
 
   await user.press(screen.getByRole('button', { name: 'Sign out' }));

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { applicationsFeature } from '@/app/applications';
 import { SyncEffects } from '@/app/sync/SyncEffects';
 import { buildFormData } from '@/server/dev/fixtures/formData';
@@ -63,8 +62,4 @@ export function renderApplicationScreen(
     },
     ...options,
   });
-}
-
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
 }

@@ -6,6 +6,7 @@ import { buildVoiceResult } from '@/server/dev/fixtures/voiceScores';
 import { createMockAdapters } from '../support/adapters';
 import { buildCard } from '../support/fixtures';
 import { buildList, respondWithError } from '../support/mockApi';
+import { findButton } from '../support/queries';
 import { renderScreen } from '../support/renderScreen';
 
 const { screens, SessionEffects } = voiceFeature;
@@ -15,8 +16,6 @@ const FIRST_PARTS = { ambientAudio: 3, readingAudio: 20 };
 const ALL_PARTS = { ...FIRST_PARTS, descriptionAudio: 40 };
 
 jest.useFakeTimers();
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 function listStoredParts({ storage }) {
   const paths = [...storage.files.keys()].filter((path) => path.startsWith(DRAFT_DIRECTORY));
@@ -171,7 +170,7 @@ test('stops playback before a part is recorded again', async () => {
   expect(adapters.recorder.stopPlayback).toHaveBeenCalled();
 });
 
-test('keeps a part when the user backs out of recording it again', async () => {
+test('keeps a part when the user cancels recording it again', async () => {
   const { user } = await renderDraft();
 
   await user.press(await findButton('Redo, Picture'));

@@ -12,10 +12,11 @@ export function usePastResults() {
   // A card that was deleted offline keeps its cached results until the deletion syncs.
   const isCardDeleted = ({ cardId }) => cardId && cards?.every(({ id }) => id !== cardId);
   const results = testQuery.data?.concat(voiceResults).filter((result) => !isCardDeleted(result));
+  const isAwaitingVoiceResults = results?.length === 0 && voiceQuery.isLoading;
 
   return {
     ...testQuery,
-    data: results && sortNewestFirst(results),
+    data: results && !isAwaitingVoiceResults ? sortNewestFirst(results) : undefined,
     isError: testQuery.isError || voiceQuery.isError,
     refetch: (options) => Promise.all([testQuery.refetch(options), voiceQuery.refetch(options)]),
   };
