@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/addresses.js';
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/urls.js';
 import { buildLaunchOptions } from './e2e/support/chromium.js';
 
 export default defineConfig({

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { APPLICANT_RESIDENT_NUMBER } from '../../server/dev/fixtures/formData.js';
-import { API_URL } from '../support/addresses.js';
+import { API_URL } from '../support/urls.js';
 import { getButton, getHeading, getInput, getText, tapButton } from '../support/app.js';
 import * as form from '../support/applicationForm.js';
 

@@ -1,7 +1,7 @@
 import { DETAILED_TEST_ITEMS, MAX_NAME_LENGTH } from '@naranhi/domain';
 import { expect, test } from '@playwright/test';
 import { buildDetailedTestFields } from '../../server/dev/fixtures/testResults.js';
-import { API_URL } from '../support/addresses.js';
+import { API_URL } from '../support/urls.js';
 import { createCard, createUser } from '../support/api.js';
 import {
   getButton,

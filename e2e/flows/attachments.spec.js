@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
-import { API_URL } from '../support/addresses.js';
+import { API_URL } from '../support/urls.js';
 import { getButton, getText, tapButton } from '../support/app.js';
 import { openCompleteDraft } from '../support/applicationForm.js';
 import { attachPhoto, buildPhotoFile, pickFile } from '../support/attachments.js';

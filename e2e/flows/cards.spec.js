@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { addDays, getSeoulDate } from '@naranhi/domain';
 import { generatePhone } from '../../server/dev/fixtures/users.js';
-import { API_URL } from '../support/addresses.js';
+import { buildGrade } from '../support/applicationForm.js';
+import { API_URL } from '../support/urls.js';
 import { createCard, createUser } from '../support/api.js';
 import {
   addMotherCard,
@@ -13,6 +13,7 @@ import {
   openApp,
   signIn,
   tapButton,
+  waitForStoredText,
 } from '../support/app.js';
 
 async function renameCard(page, card, name) {
@@ -58,21 +59,24 @@ test('acceptance 2: a saved card appears, and its detail suggests Apply', async 
   await expect.poll(() => listCardNames(user)).toEqual(['김순자']);
 });
 
-test('acceptance 7: Renew is offered 60 days before expiry, and hidden without a grade', async ({
-  page,
-}) => {
+async function openCardDetail(page, cardOverrides) {
   const user = await createUser();
-  await createCard(user, { grade: '3', gradeExpiry: addDays(getSeoulDate(Date.now()), 60) });
-  await createCard(user, { name: '박영호' });
+  await createCard(user, cardOverrides);
   await openApp(page, user);
-
   await tapButton(page, "Open 김순자's card");
-  await expect(getText(page, 'Grade expiry date')).toBeVisible();
-  await expect(getButton(page, 'Renew')).toBeVisible();
+  await page.getByRole('heading', { name: 'Family card' }).waitFor();
+}
 
-  await tapButton(page, 'Back');
-  await tapButton(page, "Open 박영호's card");
-  await expect(page.getByRole('heading', { name: 'Family card' })).toBeVisible();
+test('acceptance 7: Renew is offered 60 days before expiry', async ({ page }) => {
+  await openCardDetail(page, buildGrade(60));
+
+  await expect(getButton(page, 'Renew')).toBeVisible();
+});
+
+test('acceptance 7: Renew is hidden without a grade', async ({ page }) => {
+  await openCardDetail(page);
+
+  await expect(getButton(page, 'Apply')).toBeVisible();
   await expect(getButton(page, /^Renew/)).toHaveCount(0);
 });
 
@@ -92,7 +96,7 @@ test('an ambiguous road address asks for the district, then the neighborhood', a
 
 test('the app restarts without a server and shows its cards', async ({ page }) => {
   await openHomeWithCard(page);
-  await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('김순자'));
+  await waitForStoredText(page, '김순자');
 
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();

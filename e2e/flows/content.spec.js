@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { buildArticleFields, buildEventFields } from '../../server/dev/fixtures/content.js';
-import { API_URL } from '../support/addresses.js';
+import { test } from '../support/twoDevices.js';
+import { API_URL } from '../support/urls.js';
 import { createUser } from '../support/api.js';
 import {
   getInput,
@@ -11,11 +12,12 @@ import {
   tapButton,
   tapRadio,
   tapTab,
+  waitForStoredText,
 } from '../support/app.js';
 
 test('an operator publishes an article, and a family reads its markup as text', async ({
   page,
-  browser,
+  otherPage: familyPage,
 }) => {
   await openApp(page, await createUser('operator'));
   await tapTab(page, 'Content');
@@ -27,14 +29,12 @@ test('an operator publishes an article, and a family reads its markup as text', 
   await tapButton(page, 'Publish');
   await getText(page, 'Published.').waitFor();
 
-  const familyPage = await browser.newPage();
   await openApp(familyPage, await createUser());
   await tapButton(familyPage, 'Articles');
   await tapButton(familyPage, /동지 팥죽/);
 
   await expect(familyPage.getByRole('heading', { name: '재료' })).toBeVisible();
   await expect(getText(familyPage, '<script>document.title = 1</script>')).toBeVisible();
-  await familyPage.close();
 });
 
 test('an opened article stays readable after a restart without a server', async ({ page }) => {
@@ -46,7 +46,7 @@ test('an opened article stays readable after a restart without a server', async 
   );
   await openApp(page, await createUser());
   await navigateTo(page, 'Article', { articleId });
-  await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('문턱'));
+  await waitForStoredText(page, '문턱');
 
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();

@@ -1,7 +1,15 @@
 import { expect } from '@playwright/test';
-import { API_URL } from '../support/addresses.js';
+import { API_URL } from '../support/urls.js';
 import { createCard, createUser } from '../support/api.js';
-import { getButton, getInput, getText, navigateTo, openApp, tapButton } from '../support/app.js';
+import {
+  getButton,
+  getInput,
+  getText,
+  navigateTo,
+  openApp,
+  tapButton,
+  waitForStoredText,
+} from '../support/app.js';
 import { test } from '../support/twoDevices.js';
 
 async function openAppIn2027(page, user) {
@@ -40,7 +48,7 @@ test("an operator's correction reaches a phone, and stays there without a server
   await getText(operatorPage, 'Fees saved.').waitFor();
 
   await openAppIn2027(page, await createUser());
-  await page.waitForFunction(() => JSON.stringify({ ...localStorage }).includes('groupHome'));
+  await waitForStoredText(page, 'groupHome');
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.reload();
   await navigateTo(page, 'CostCalculator', { serviceType: 'groupHome' });

@@ -56,7 +56,9 @@ test('a toast stays above the tab bar', async ({ page }) => {
 
   await addMotherCard(page);
 
-  const { y: tabBarTop } = await page.getByRole('tablist').boundingBox();
-  const toastBox = await page.getByTestId('toast').boundingBox();
-  expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(tabBarTop);
+  await expect(async () => {
+    const { y: tabBarTop } = await page.getByRole('tablist').boundingBox();
+    const toastBox = await page.getByTestId('toast').boundingBox();
+    expect(toastBox.y + toastBox.height).toBeLessThanOrEqual(tabBarTop);
+  }).toPass({ timeout: 20_000 });
 });

@@ -11,6 +11,8 @@ test('sign-in', async ({ page }) => {
 
   await getInput(page, 'Mobile number').fill(generatePhone());
   await tapButton(page, 'Send code');
+  await getInput(page, '6-digit code').waitFor();
+  await captureScreen(page, 'auth/code');
   await getInput(page, '6-digit code').fill('123');
   await tapButton(page, 'Confirm');
   await captureScreen(page, 'auth/code-invalid');

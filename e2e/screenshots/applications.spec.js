@@ -1,9 +1,10 @@
 import { eraseResidentNumbers } from '@naranhi/domain';
 import { expect, test } from '@playwright/test';
-import { API_URL } from '../support/addresses.js';
+import { API_URL } from '../support/urls.js';
 import { createCard, createUser } from '../support/api.js';
 import {
   getButton,
+  getHeading,
   getInput,
   getText,
   navigateTo,
@@ -13,7 +14,13 @@ import {
   tapRadio,
 } from '../support/app.js';
 import * as form from '../support/applicationForm.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import {
+  captureQueryStates,
+  captureScreen,
+  captureWithoutData,
+  failRequests,
+  holdRequests,
+} from '../support/capture.js';
 import { createSentApplication, openStatus } from '../support/delivery.js';
 
 const GRADE_CHANGE = { type: 'change', changeType: 'grade' };
@@ -25,17 +32,17 @@ const CARDS_BY_START_STATE = {
   expired: form.buildGrade(-5),
   'no-expiry': { grade: '3' },
 };
-const STEPS_BEFORE_SIGNATURES = [
-  'filer',
-  'applicant',
-  'address',
-  'agent',
-  'guardian',
-  'mail',
-  'reason',
-  'health',
-  'attachments',
-];
+const QUESTIONS_BY_STEP = {
+  filer: 'Who is filing?',
+  applicant: 'Who needs care?',
+  address: 'Where do they live?',
+  agent: 'Tell us about the agent',
+  guardian: 'Is there a guardian?',
+  mail: 'Where should the result go?',
+  reason: 'What has changed?',
+  health: 'Were they treated in the last 6 months?',
+  attachments: 'Add the documents',
+};
 
 test('application type', async ({ page }) => {
   const user = await createUser();
@@ -59,8 +66,8 @@ test('application steps', async ({ page }) => {
     { ...GRADE_CHANGE, step: 'filer', signatures: {} },
     form.buildGrade(400),
   );
-  for (const step of STEPS_BEFORE_SIGNATURES) {
-    await getButton(page, 'Next').waitFor();
+  for (const [step, question] of Object.entries(QUESTIONS_BY_STEP)) {
+    await getHeading(page, question).waitFor();
     await captureScreen(page, `applications/step-${step}`);
     await tapButton(page, 'Next');
   }
@@ -106,6 +113,35 @@ test('application review and errors', async ({ page }) => {
   await captureScreen(page, 'applications/invalid-guardian');
   await tapButton(page, 'Back');
   await captureScreen(page, 'applications/review-invalid');
+});
+
+test('review states', async ({ page }) => {
+  const queryKey = ['reviewedPackets'];
+  await form.openCompleteDraft(page);
+  await getButton(page, 'Print').scrollIntoViewIfNeeded();
+
+  await holdRequests(page);
+  const skeleton = page.getByRole('progressbar', { name: 'Loading' });
+  await captureWithoutData(page, 'applications/review-loading', { queryKey, locator: skeleton });
+  await failRequests(page);
+  const retryRow = getButton(page, /^We couldn't prepare the preview/);
+  await captureWithoutData(page, 'applications/review-error', { queryKey, locator: retryRow });
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(true);
+  await tapButton(page, 'Send by fax');
+  await page.getByRole('alert').waitFor();
+  await captureScreen(page, 'applications/review-offline');
+});
+
+test('signature states', async ({ page }) => {
+  const user = await createUser();
+  const { id: applicationId } = await form.saveDraft(user, await createCard(user));
+  await openApp(page, user);
+  await getButton(page, 'Continue draft').waitFor();
+  await holdRequests(page);
+  await navigateTo(page, 'ApplicationSignature', { applicationId, signer: 'applicant' });
+  await captureQueryStates(page, 'applications/pad');
 });
 
 test('application with a changed filer', async ({ page }) => {

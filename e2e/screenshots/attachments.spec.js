@@ -1,5 +1,5 @@
-import { test } from '@playwright/test';
-import { API_URL } from '../support/addresses.js';
+import { expect, test } from '@playwright/test';
+import { API_URL } from '../support/urls.js';
 import { getButton, getText, tapButton } from '../support/app.js';
 import { openCompleteDraft, PREVIEW_BUTTON_NAME } from '../support/applicationForm.js';
 import { attachPhoto, buildPhotoFile, pickFile } from '../support/attachments.js';
@@ -10,7 +10,12 @@ import {
   NOTE_SECTION,
   openAttachmentStep,
 } from '../support/attachmentStep.js';
-import { captureScreen } from '../support/capture.js';
+import {
+  captureScreen,
+  captureWithoutData,
+  failRequests,
+  holdRequests,
+} from '../support/capture.js';
 
 const UPLOAD_PATTERN = `${API_URL}/attachments/*`;
 const SERVER_ERROR = { status: 500, json: { code: 'internal_error' } };
@@ -69,6 +74,19 @@ test('pending upload', async ({ page }) => {
   await page.route(UPLOAD_PATTERN, () => {});
   await tapButton(page, 'Retry');
   await captureScreen(page, 'attachments/uploading');
+  await expect(getButton(page, 'Retry')).toHaveCount(0);
+});
+
+test('attachment list states', async ({ page }) => {
+  const queryKey = ['attachments'];
+  await openAttachmentStep(page);
+
+  await holdRequests(page);
+  const skeleton = page.getByRole('progressbar', { name: 'Loading' });
+  await captureWithoutData(page, 'attachments/list-loading', { queryKey, locator: skeleton });
+  await failRequests(page);
+  const retryButton = getButton(page, 'Retry');
+  await captureWithoutData(page, 'attachments/list-error', { queryKey, locator: retryButton });
 });
 
 test('packet viewer', async ({ page }) => {
@@ -84,7 +102,7 @@ test('packet viewer', async ({ page }) => {
   await tapButton(page, 'Zoom in');
   await captureScreen(page, 'packet/viewer-zoomed');
 
-  await page.route(`${API_URL}/**/pages/*`, (route) => route.fulfill(SERVER_ERROR));
+  await failRequests(page);
   await tapButton(page, 'Next page');
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'packet/viewer-error');

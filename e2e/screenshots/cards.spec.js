@@ -1,8 +1,8 @@
 import { test } from '@playwright/test';
 import { createCard, createUser } from '../support/api.js';
-import { getButton, getInput, openApp, tapButton } from '../support/app.js';
+import { getButton, getInput, getText, navigateTo, openApp, tapButton } from '../support/app.js';
 import { buildGrade, saveDraft } from '../support/applicationForm.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
 
 test('home without cards', async ({ page }) => {
   await openApp(page, await createUser());
@@ -20,12 +20,26 @@ test('card editor', async ({ page }) => {
   await captureScreen(page, 'cards/editor-invalid');
 
   await tapButton(page, /Home address/);
+  await getInput(page, 'Address or neighborhood').fill('없는 동네');
+  await getText(page, 'No matching address').waitFor();
+  await captureScreen(page, 'cards/address-search-empty');
   await getInput(page, 'Address or neighborhood').fill('효자동');
   await getButton(page, /춘천시/).waitFor();
-  await captureScreen(page, 'cards/address-search');
+  await captureAllStates(page, 'cards/address-search', ['addresses']);
 
   await tapButton(page, /춘천시/);
   await captureScreen(page, 'cards/address-street');
+});
+
+test('editing a card', async ({ page }) => {
+  const user = await createUser();
+  const { id: cardId } = await createCard(user, buildGrade(400));
+  await openApp(page, user);
+  await navigateTo(page, 'CardEditor', { cardId });
+  await captureAllStates(page, 'cards/editor-existing');
+
+  await tapButton(page, 'Delete this card');
+  await captureScreen(page, 'cards/delete');
 });
 
 test('home and card detail', async ({ page }) => {

@@ -1,9 +1,13 @@
 import { test } from '@playwright/test';
 import { getSampleCenterId } from '../../server/dev/fixtures/sampleCenters.js';
-import { API_URL } from '../support/addresses.js';
 import { createCard, createUser } from '../support/api.js';
 import { getButton, getText, navigateTo, openApp, tapButton, tapRadio } from '../support/app.js';
-import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
+import {
+  captureAllStates,
+  captureQueryStates,
+  captureScreen,
+  mockEmptyList,
+} from '../support/capture.js';
 import { openCenterSearch, selectFilter } from '../support/centers.js';
 
 test('center search', async ({ page }) => {
@@ -19,7 +23,7 @@ test('center search', async ({ page }) => {
   await getButton(page, /centers? in/)
     .first()
     .dispatchEvent('click');
-  await captureScreen(page, 'centers/map-point');
+  await captureAllStates(page, 'centers/map-point', ['centers', 'search']);
   await tapButton(page, 'Close');
   await tapButton(page, 'Back');
 
@@ -49,9 +53,7 @@ test('center search without a card', async ({ page }) => {
 test('center search before the list is imported', async ({ page }) => {
   const user = await createUser();
   await createCard(user);
-  await page.route(`${API_URL}/centers?*`, (route) =>
-    route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
+  await mockEmptyList(page, '/centers');
   await openCenterSearch(page, user);
   await getText(page, 'No centers are listed yet').waitFor();
   await captureScreen(page, 'centers/search-no-centers');

@@ -1,23 +1,21 @@
 import { test } from '@playwright/test';
 import { createUser } from '../support/api.js';
 import { getInput, getText, openApp, tapButton, tapRadio, tapTab } from '../support/app.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import {
+  captureAllStates,
+  captureQueryStates,
+  captureScreen,
+  mockEmptyList,
+} from '../support/capture.js';
 
 async function openTab(page, role, tabName) {
   await openApp(page, await createUser(role));
   await tapTab(page, tabName);
 }
 
-function mockEmptyList(page, pathSuffix) {
-  return page.route(
-    ({ pathname }) => pathname.endsWith(pathSuffix),
-    (route) => route.fulfill({ json: { items: [], nextCursor: null } }),
-  );
-}
-
 test('news lists', async ({ page }) => {
   await openTab(page, 'family', 'News');
-  await captureScreen(page, 'content/articles');
+  await captureAllStates(page, 'content/articles');
   await tapRadio(page, 'Cases');
   await captureScreen(page, 'content/cases');
   await tapRadio(page, 'Events');
@@ -27,6 +25,14 @@ test('news lists', async ({ page }) => {
   await tapRadio(page, 'Upcoming');
   await captureScreen(page, 'content/events-empty');
   await captureQueryStates(page, 'content/news');
+});
+
+test('news without articles', async ({ page }) => {
+  await mockEmptyList(page, '/articles');
+  await openTab(page, 'family', 'News');
+  await captureScreen(page, 'content/articles-empty');
+  await tapRadio(page, 'Cases');
+  await captureScreen(page, 'content/cases-empty');
 });
 
 test('article', async ({ page }) => {
@@ -51,7 +57,7 @@ test('article publishing', async ({ page }) => {
   await openTab(page, 'operator', 'Content');
   await captureScreen(page, 'content/publishing');
   await tapButton(page, /신청부터 결과까지/);
-  await captureScreen(page, 'content/article-editor');
+  await captureAllStates(page, 'content/article-editor');
   await tapButton(page, 'Preview');
   await captureScreen(page, 'content/article-preview');
   await tapButton(page, 'Close');

@@ -1,9 +1,9 @@
-import { addDays, getSeoulDate } from '@naranhi/domain';
 import { test } from '@playwright/test';
-import { API_URL } from '../support/addresses.js';
+import { getDateIn } from '../support/dates.js';
+import { API_URL } from '../support/urls.js';
 import { getButton, getHeading, getInput, getText, tapButton, tapRadio } from '../support/app.js';
 import { attachPhoto } from '../support/attachments.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
 import { createSentApplication, openStatus } from '../support/delivery.js';
 
 const getFutureTime = (minuteCount) => new Date(Date.now() + minuteCount * 60_000).toISOString();
@@ -20,7 +20,7 @@ const OVERRIDES_BY_STATE = {
   'failed-unconfirmed': { ...FAILED, failureReason: 'branchUnconfirmed' },
   'failed-unknown': { ...FAILED, failureReason: 'outcomeUnknown' },
   'failed-erased': { ...FAILED, erasedAt: getFutureTime(0) },
-  'filed-elsewhere': { filedElsewhereDate: getSeoulDate(Date.now()) },
+  'filed-elsewhere': { filedElsewhereDate: getDateIn(0) },
   'read-only': { isCardDeleted: true },
 };
 
@@ -54,7 +54,7 @@ test('delivery states', async ({ page }) => {
 test('follow-up steps', async ({ page }) => {
   await openStatus(page, await createSentApplication());
   await getButton(page, 'Call the insurer').waitFor();
-  await captureScreen(page, 'follow-up/sent');
+  await captureAllStates(page, 'follow-up/sent', ['followUps']);
 
   await tapButton(page, 'Call the insurer');
   await captureScreen(page, 'follow-up/receipt');
@@ -64,7 +64,7 @@ test('follow-up steps', async ({ page }) => {
   await getInput(page, 'Visit date').fill('20200101');
   await tapButton(page, 'Save');
   await captureScreen(page, 'follow-up/visit-invalid');
-  await getInput(page, 'Visit date').fill(addDays(getSeoulDate(Date.now()), 5));
+  await getInput(page, 'Visit date').fill(getDateIn(5));
   await tapButton(page, 'Save');
 
   await tapButton(page, /^Doctor's note/);
@@ -93,7 +93,7 @@ test('follow-up result', async ({ page }) => {
   await tapRadio(page, 'Approved');
   await tapButton(page, /^Grade received/);
   await tapRadio(page, 'Grade 3');
-  await page.getByRole('textbox', { name: /expir/i }).fill(addDays(getSeoulDate(Date.now()), 730));
+  await page.getByRole('textbox', { name: /expir/i }).fill(getDateIn(730));
   await captureScreen(page, 'follow-up/result-form');
   await saveResult('Grade 3 approved');
   await captureScreen(page, 'follow-up/granted');
@@ -102,4 +102,7 @@ test('follow-up result', async ({ page }) => {
   await tapRadio(page, 'Not approved');
   await saveResult('Not approved this time');
   await captureScreen(page, 'follow-up/refused');
+
+  await tapButton(page, /^Result/);
+  await captureQueryStates(page, 'follow-up/result-form');
 });

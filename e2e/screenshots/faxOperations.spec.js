@@ -1,8 +1,12 @@
 import { test } from '@playwright/test';
-import { API_URL } from '../support/addresses.js';
 import { createUser } from '../support/api.js';
 import { getButton, getInput, navigateTo, openApp, tapButton, tapRadio } from '../support/app.js';
-import { captureQueryStates, captureScreen } from '../support/capture.js';
+import {
+  captureAllStates,
+  captureQueryStates,
+  captureScreen,
+  mockEmptyList,
+} from '../support/capture.js';
 import { createReviewedDraft, createSentApplication } from '../support/delivery.js';
 
 async function createWaitingApplication(regionCode) {
@@ -26,8 +30,7 @@ test('faxes', async ({ page }) => {
   await captureScreen(page, 'fax-operations/attempts');
   await tapButton(page, 'Close');
 
-  const json = { items: [], nextCursor: null };
-  await page.route(`${API_URL}/faxes?status=sending`, (route) => route.fulfill({ json }));
+  await mockEmptyList(page, '/faxes');
   await tapRadio(page, 'Sending');
   await captureScreen(page, 'fax-operations/faxes-empty');
   await captureQueryStates(page, 'fax-operations/faxes');
@@ -41,7 +44,7 @@ test('branch numbers', async ({ page }) => {
   await captureScreen(page, 'fax-operations/branches');
 
   await tapButton(page, /정읍시/);
-  await captureScreen(page, 'fax-operations/branch-editor');
+  await captureAllStates(page, 'fax-operations/branch-editor');
   await tapButton(page, 'Confirm this number');
   await captureScreen(page, 'fax-operations/branch-confirm');
   await tapButton(page, 'Cancel');

@@ -13,7 +13,7 @@ import {
   tapTab,
 } from '../support/app.js';
 import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
-import { createOffer, createPartner, createWorker } from '../support/consoles.js';
+import { createJobPost, createOffer, createPartner, createWorker } from '../support/consoles.js';
 
 const NIGHT_POST = {
   title: '요양원 야간 전담',
@@ -40,6 +40,8 @@ test('job post editor', async ({ page }) => {
   await tapTab(page, 'Jobs');
   await getText(page, 'No open posts').waitFor();
   await captureScreen(page, 'job-posts/empty');
+  await tapRadio(page, 'Closed');
+  await captureScreen(page, 'job-posts/closed-empty');
   await tapRadio(page, 'Offers sent');
   await captureScreen(page, 'job-posts/offers-empty');
   await tapRadio(page, 'Open');
@@ -125,6 +127,18 @@ test('worker detail', async ({ page }) => {
   await captureAllStates(page, 'workers/new-offer');
 });
 
+test('offers without a post, and a post without offers', async ({ page }) => {
+  const partner = await createPartner();
+  const { account, resume } = await createWorker();
+  await openApp(page, partner);
+  await navigateTo(page, 'NewOffer', { workerId: account.id, name: resume.name });
+  await captureScreen(page, 'workers/new-offer-empty');
+
+  const { id: jobPostId } = await createJobPost(partner);
+  await navigateTo(page, 'JobPostOffers', { jobPostId });
+  await captureScreen(page, 'job-posts/post-offers-empty');
+});
+
 test('résumé editor', async ({ page }) => {
   await openApp(page, await createUser('worker'));
   await getButton(page, 'Write my résumé').waitFor();
@@ -141,7 +155,7 @@ test('résumé editor', async ({ page }) => {
   await getInput(page, 'Licence number').fill('2015-0012345');
   await tapButton(page, 'Next');
   await tapButton(page, 'Add an area');
-  await captureScreen(page, 'resume/provinces');
+  await captureAllStates(page, 'resume/provinces', ['areas']);
   await tapRadio(page, '전북특별자치도');
   await captureScreen(page, 'resume/districts');
   await tapRadio(page, '전주시 완산구');

@@ -1,5 +1,5 @@
 import { test } from '@playwright/test';
-import { API_URL } from '../support/addresses.js';
+import { API_URL } from '../support/urls.js';
 import { createCard, createUser } from '../support/api.js';
 import { getButton, getText, navigateTo, openApp, tapButton, tapRadio } from '../support/app.js';
 import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
@@ -60,6 +60,12 @@ test('declined match', async ({ page }) => {
   await getButton(page, 'Find other centers').waitFor();
   await captureScreen(page, 'matches/detail-declined');
   await captureQueryStates(page, 'matches/detail');
+});
+
+test('a center without requests', async ({ page }) => {
+  await openApp(page, await createPartner());
+  await page.getByRole('radio', { name: 'Accepted' }).waitFor();
+  await captureScreen(page, 'requests/new-empty');
 });
 
 test("a center's requests", async ({ page }) => {

@@ -10,7 +10,12 @@ import {
   tapRadio,
   tapTab,
 } from '../support/app.js';
-import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
+import {
+  captureAllStates,
+  captureQueryStates,
+  captureScreen,
+  mockEmptyList,
+} from '../support/capture.js';
 import { createClaimant, createPartner, reviewClaim } from '../support/consoles.js';
 
 test('claiming a center', async ({ page }) => {
@@ -24,6 +29,9 @@ test('claiming a center', async ({ page }) => {
   await tapButton(page, 'Area');
   await tapRadio(page, '전북특별자치도');
   await tapRadio(page, '전주시 완산구');
+  await getInput(page, 'Search by name').fill('없는 이름');
+  await getText(page, 'No center by that name').waitFor();
+  await captureScreen(page, 'claims/search-no-results');
   await getInput(page, 'Search by name').fill('햇살');
   await getButton(page, /^햇살/).first().waitFor();
   await captureAllStates(page, 'claims/search');
@@ -51,6 +59,14 @@ for (const { label, createAccount, review } of CLAIM_STATES) {
     await captureScreen(page, `claims/${label.toLowerCase()}`);
   });
 }
+
+test('a rejected registration, to send again', async ({ page }) => {
+  const user = await createClaimant();
+  await reviewClaim(user, 'reject', 'unverified');
+  await openApp(page, user);
+  await tapButton(page, 'Apply again');
+  await captureAllStates(page, 'claims/registration-prefilled', ['claimAddress']);
+});
 
 test('center profile', async ({ page }) => {
   const partner = await createPartner();
@@ -91,4 +107,11 @@ test("the operator's partners", async ({ page }) => {
   await getButton(page, 'Clear search').waitFor();
   await captureScreen(page, 'partners/operator-empty');
   await captureQueryStates(page, 'partners/operator');
+});
+
+test('an operator without pending claims', async ({ page }) => {
+  await mockEmptyList(page, '/center-claims');
+  await openApp(page, await createUser('operator'));
+  await tapTab(page, 'Partners');
+  await captureScreen(page, 'partners/operator-pending-empty');
 });

@@ -1,6 +1,6 @@
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import { buildVoiceResult } from '../../server/dev/fixtures/voiceScores.js';
-import { API_URL } from '../support/addresses.js';
+import { API_URL } from '../support/urls.js';
 import { createCard, createUser } from '../support/api.js';
 import { getButton, getText, navigateTo, openApp, tapButton, tapCheckbox } from '../support/app.js';
 import { captureQueryStates, captureScreen } from '../support/capture.js';
@@ -16,13 +16,15 @@ import {
 
 const UPLOAD_PATTERN = `${API_URL}/voice-results/*`;
 const PICTURE_HEADING = 'Tell us about this picture';
+// The level meter is empty at first, and gains one bar per microphone poll.
+const LEVEL_METER_FILL_MS = 7000;
 
 configureMicrophone();
 
 /** Stops the timer at `seconds`, so that the recording does not end during the capture. */
 async function captureRecording(page, name, seconds) {
   await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + seconds * 1000);
-  await page.waitForTimeout(7000);
+  await page.waitForTimeout(LEVEL_METER_FILL_MS);
   await captureScreen(page, name);
 }
 
@@ -83,6 +85,7 @@ test('upload and quality checks', async ({ page, context }) => {
   await page.route(UPLOAD_PATTERN, () => {});
   await submitRecordings(page);
   await captureScreen(page, 'voice/uploading');
+  await expect(getButton(page, 'Retry')).toHaveCount(0);
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'voice/upload-failed');
   await page.unroute(UPLOAD_PATTERN);

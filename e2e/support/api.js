@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createRequestSender } from '../../server/dev/requestSender.js';
 import { buildCardFields } from '../../server/dev/fixtures/cards.js';
-import { API_URL } from './addresses.js';
+import { API_URL } from './urls.js';
 
 export const sendDevRequest = createRequestSender(`${API_URL}/dev`);
 

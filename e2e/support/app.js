@@ -1,4 +1,4 @@
-import { API_URL } from './addresses.js';
+import { API_URL } from './urls.js';
 import { sendDevRequest } from './api.js';
 
 function prepareDevice({ apiUrl, token, account }) {
@@ -35,6 +35,11 @@ export const getInput = (scope, name) => scope.getByRole('textbox', { name, exac
 /** Finds text on the current screen. The screens below it stay in the DOM. */
 export function getText(page, text) {
   return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *, [inert] *):visible'));
+}
+
+/** Waits until the preview's stand-in for the phone's files holds `text`. */
+export function waitForStoredText(page, text) {
+  return page.waitForFunction((value) => JSON.stringify({ ...localStorage }).includes(value), text);
 }
 
 export const tapButton = (scope, name) => getButton(scope, name).click();

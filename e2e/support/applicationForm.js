@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, getSeoulDate } from '@naranhi/domain';
 import { expect } from '@playwright/test';
 import { buildApplicationFields } from '../../server/dev/fixtures/applications.js';
 import {
@@ -18,6 +17,7 @@ import {
   tapRadio,
 } from './app.js';
 import { attachPhoto } from './attachments.js';
+import { getDateIn } from './dates.js';
 
 export const PREVIEW_BUTTON_NAME = /^View the fax/;
 
@@ -25,7 +25,7 @@ export const PREVIEW_BUTTON_NAME = /^View the fax/;
 let signatureCount = 0;
 
 export function buildGrade(daysUntilExpiry) {
-  return { grade: '3', gradeExpiry: addDays(getSeoulDate(Date.now()), daysUntilExpiry) };
+  return { grade: '3', gradeExpiry: getDateIn(daysUntilExpiry) };
 }
 
 /** Saves a complete, signed draft without attachments through the API. */

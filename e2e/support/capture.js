@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
-import { API_URL } from './addresses.js';
+import { API_URL } from './urls.js';
 import { checkAccessibility, checkLayout } from './screenChecks.js';
 
+const API_PATTERN = `${API_URL}/**`;
 const OUTPUT_DIRECTORY = 'dev/screenshots';
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 640 };
@@ -59,49 +60,63 @@ export async function captureScreen(page, name) {
 }
 
 /** An approved claim stays cached, so that a partner's tab shows the states of its own query. */
-function resetScreenQueries() {
+function resetQueries(queryKey) {
   const predicate = ({ state }) => state.data?.claim?.status !== 'approved';
-  globalThis.preview.queryClient.resetQueries({ predicate });
+  globalThis.preview.queryClient.resetQueries({ queryKey, predicate });
 }
 
-async function captureWithoutData(page, name, expectedLocator) {
-  await page.evaluate(resetScreenQueries);
-  await expect(expectedLocator.first()).toBeAttached();
+/** Drops the data under `queryKey`, or all data, and saves the screen once `locator` appears. */
+export async function captureWithoutData(page, name, { queryKey, locator }) {
+  await page.evaluate(resetQueries, queryKey);
+  await expect(locator.first()).toBeAttached();
   await captureVariants(page, name, STATE_VARIANTS);
 }
 
-/** Saves the loading, error and offline states of a screen that reads data. Call it last. */
-export async function captureQueryStates(page, name) {
-  const apiPattern = `${API_URL}/**`;
-  await page.route(apiPattern, () => {});
-  await captureWithoutData(
-    page,
-    `${name}-loading`,
-    page.getByRole('progressbar', { name: 'Loading' }),
-  );
+/** Leaves every further API request unanswered. */
+export const holdRequests = (page) => page.route(API_PATTERN, () => {});
 
-  await page.route(apiPattern, (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
-  );
-  await captureWithoutData(
-    page,
-    `${name}-error`,
-    page.getByRole('heading', { name: "We couldn't load this" }),
-  );
+export function failRequests(page) {
+  const response = { status: 500, json: { code: 'internal_error' } };
+  return page.route(API_PATTERN, (route) => route.fulfill(response));
+}
 
-  await page.context().setOffline(true);
-  await captureWithoutData(
-    page,
-    `${name}-offline`,
-    page.getByRole('heading', { name: 'No connection' }),
+/** Answers the list requests whose path ends with `pathSuffix` with no items. */
+export function mockEmptyList(page, pathSuffix) {
+  return page.route(
+    ({ pathname }) => pathname.endsWith(pathSuffix),
+    (route) => route.fulfill({ json: { items: [], nextCursor: null } }),
   );
 }
 
+/**
+ * Saves the loading, error and offline states of a screen that reads data, or of the section or
+ * sheet that reads `queryKey`. Call it last.
+ */
+export async function captureQueryStates(page, name, queryKey) {
+  const captureState = (state, role, label) =>
+    captureWithoutData(page, `${name}-${state}`, {
+      queryKey,
+      locator: page.getByRole(role, { name: label }),
+    });
+
+  await holdRequests(page);
+  await captureState('loading', 'progressbar', 'Loading');
+  await failRequests(page);
+  await captureState('error', 'heading', "We couldn't load this");
+  await page.context().setOffline(true);
+  // A mocked response would still arrive offline.
+  await page.route(API_PATTERN, (route) => route.abort());
+  await captureState('offline', 'heading', 'No connection');
+}
+
 /** Saves the screen's content and its query states, then reloads its data for the next step. */
-export async function captureAllStates(page, name) {
+export async function captureAllStates(page, name, queryKey) {
   await captureScreen(page, name);
-  await captureQueryStates(page, name);
+  await captureQueryStates(page, name, queryKey);
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await page.context().setOffline(false);
-  await page.evaluate(() => globalThis.preview.queryClient.resetQueries());
+  await page.evaluate(
+    (key) => globalThis.preview.queryClient.resetQueries({ queryKey: key }),
+    queryKey,
+  );
 }
