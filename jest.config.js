@@ -13,6 +13,8 @@ module.exports = {
   // With an empty cache, the first render also transforms the modules that load lazily.
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
+  // A worker with a heap of this size needs more than the default 500 ms to exit.
+  workerGracefulExitTimeout: 5000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
