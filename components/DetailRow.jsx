@@ -1,10 +1,15 @@
 import { View } from 'react-native';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { Text } from './Text';
 
-/** A label and its value. The value wraps below the label when both do not fit. */
-export function DetailRow({ label, value, color = 'default' }) {
+/** The value goes below the label when both do not fit, and with large text unless `isInline`. */
+export function DetailRow({ label, value, color = 'default', isInline = false }) {
+  const isStacked = useIsStackedLayout() && !isInline;
   return (
-    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-4">
+    <View
+      accessible
+      className={isStacked ? '' : 'flex-row flex-wrap items-center justify-between gap-x-4'}
+    >
       <Text variant="secondary" color={color === 'white' ? 'white' : 'gray'}>
         {label}
       </Text>

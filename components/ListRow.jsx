@@ -19,7 +19,7 @@ export function ListRow({ icon, tone, title, description, trailing, children, ..
             {description}
           </Text>
         ) : null}
-        {children}
+        {children ? <View className="gap-0.5 pt-1">{children}</View> : null}
       </View>
       {trailing ?? (pressProps.onPress && <Icon name="chevron-forward" size={20} color="gray" />)}
     </Container>

@@ -7,6 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { i18n } from './i18n';
 
 const DATE_LOCALES = { ko, en: enUS };
+const NO_BREAK_SPACE = '\u00a0';
 const numberFormat = new Intl.NumberFormat('en-US');
 
 function formatWithPattern(localText, patternName) {
@@ -43,13 +44,15 @@ export function formatWon(amount) {
   return i18n.t('formats.won', { amount: formatNumber(amount) });
 }
 
-/** Returns, for example, `어머니 · 82세 · 3등급`. */
+/** Returns, for example, `어머니 · 82세 · 3등급`. A line breaks only between the parts. */
 export function formatCardSummary(card, today) {
   return [
     i18n.t(`relations.${card.relation}`),
     i18n.t('formats.age', { age: calculateAge(card.birthDate, today) }),
     i18n.t(`grades.${card.grade}`),
-  ].join(' · ');
+  ]
+    .map((part) => part.replaceAll(' ', NO_BREAK_SPACE))
+    .join(' · ');
 }
 
 export function formatServiceTypes(serviceTypes) {

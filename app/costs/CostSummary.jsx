@@ -31,7 +31,7 @@ export function CostSummary({ cost }) {
       />
       <View className="pt-1">
         {listCostRows(t, cost).map((row) => (
-          <DetailRow key={row.label} color="white" {...row} />
+          <DetailRow key={row.label} isInline color="white" {...row} />
         ))}
       </View>
     </Card>
@@ -44,6 +44,7 @@ export function CostBar({ cost }) {
   return (
     <View className="rounded-2xl bg-purple-700 px-5 py-3.5">
       <DetailRow
+        isInline
         color="white"
         label={t('costs.perMonth')}
         value={formatOutOfPocketTotal(t, cost)}

@@ -20,7 +20,7 @@ export function listCostRows(t, cost) {
     ? t('costs.userShareWithRate', { percent: cost.userSharePercent })
     : t('costs.userShare');
   return [
-    [t('costs.totalFee'), cost.totalFee],
+    [t(cost.overCapFee > 0 ? 'costs.cappedTotalFee' : 'costs.totalFee'), cost.totalFee],
     [t('costs.insurerShare'), cost.insurerShare],
     [userShareLabel, cost.userShare],
     [t('costs.overCapFee'), cost.overCapFee],

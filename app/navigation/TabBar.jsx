@@ -15,7 +15,8 @@ export function TabBar({ tabs, state, navigation, insets }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
-  const fontSize = Math.min(fontSizes.caption * useTextScale(), width * MAX_FONT_SIZE_PER_WIDTH);
+  const maxFontSize = Math.max(width * MAX_FONT_SIZE_PER_WIDTH, fontSizes.caption);
+  const fontSize = Math.min(fontSizes.caption * useTextScale(), maxFontSize);
 
   return (
     <View

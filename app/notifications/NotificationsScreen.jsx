@@ -29,7 +29,7 @@ function NotificationItem({ notification, onPress }) {
         description={getText('body')}
         onPress={onPress}
       >
-        <View className="flex-row flex-wrap items-center gap-2 pt-1">
+        <View className="flex-row flex-wrap items-center gap-2">
           {Subject && role === account.role && <Subject targetId={targetId} />}
           {!readAt && <Badge tone="rose" label={t('notifications.unread')} />}
           <Text variant="caption" color="gray">

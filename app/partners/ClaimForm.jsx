@@ -12,6 +12,7 @@ import {
   PhoneField,
   SegmentedControl,
 } from '@/components';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { submitClaim } from '@/services/partnerService';
 import { buildServiceOption, FormScreen, useServerForm } from '../shared';
 
@@ -21,6 +22,7 @@ function convertToClaim(formValues) {
 
 function RegistrationFields({ control }) {
   const { t } = useTranslation();
+  const isStacked = useIsStackedLayout();
   return (
     <Card>
       <FormField
@@ -48,6 +50,7 @@ function RegistrationFields({ control }) {
         control={control}
         name="types"
         as={SegmentedControl}
+        columnCount={isStacked ? 1 : 2}
         isMultiple
         label={t('claims.types')}
         options={SERVICE_TYPES.map(buildServiceOption)}

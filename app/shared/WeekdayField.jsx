@@ -1,33 +1,17 @@
 import { WEEKDAYS } from '@naranhi/domain';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Field, SegmentedControl } from '@/components';
+import { SegmentedControl } from '@/components';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 
-// Seven targets of 48 do not fit one row of a phone.
-const ROWS = [WEEKDAYS.slice(0, 5), WEEKDAYS.slice(5)];
-
-export function WeekdayField({ value, onChange, ...fieldProps }) {
+export function WeekdayField(props) {
   const { t } = useTranslation();
-  const buildOption = (day) => ({
+  // Seven targets of 48 do not fit one row of a phone.
+  const columnCount = useIsStackedLayout() ? 3 : 4;
+  const options = WEEKDAYS.map((day) => ({
     value: day,
     label: t(`weekdays.short.${day}`),
     accessibilityLabel: t(`weekdays.long.${day}`),
-  });
+  }));
 
-  return (
-    <Field {...fieldProps}>
-      <View className="gap-1">
-        {ROWS.map((days) => (
-          <SegmentedControl
-            key={days[0]}
-            isMultiple
-            accessibilityLabel={fieldProps.label}
-            options={days.map(buildOption)}
-            value={value}
-            onChange={onChange}
-          />
-        ))}
-      </View>
-    </Field>
-  );
+  return <SegmentedControl isMultiple columnCount={columnCount} options={options} {...props} />;
 }

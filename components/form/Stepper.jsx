@@ -24,9 +24,12 @@ export function Stepper({
 
   return (
     <Field {...fieldProps}>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Text isBold>{label}</Text>
-        <View className="ml-auto max-w-full flex-row items-center gap-1">
+      <View className="flex-row flex-wrap items-center gap-2">
+        {/* The label takes a shared row's spare width. Controls that wrap fill their own row. */}
+        <Text isBold className="grow-[1000]">
+          {label}
+        </Text>
+        <View className="max-w-full grow flex-row items-center justify-between gap-1">
           <IconButton
             icon="remove"
             color="purple"
@@ -35,7 +38,7 @@ export function Stepper({
             disabled={value <= min}
             onPress={() => changeValue(-step)}
           />
-          <Text isBold className="min-w-16 shrink text-center">
+          <Text isBold className="min-w-16 shrink px-1 text-center">
             {formatValue(value)}
           </Text>
           <IconButton

@@ -23,13 +23,14 @@ export function TextField({
   errorCode,
   icon,
   trailing,
+  maxTextScale = Infinity,
   value,
   onChange,
   ...inputProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
   const isStacked = useIsStackedLayout();
-  const fontSize = scaleFontSize(fontSizes.body, useTextScale());
+  const fontSize = scaleFontSize(fontSizes.body, Math.min(useTextScale(), maxTextScale));
   // iOS misplaces the text of a single-line input that has a line height.
   const lineHeight = inputProps.multiline ? fontSize * LINE_HEIGHT_RATIO : undefined;
 

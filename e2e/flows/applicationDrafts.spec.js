@@ -80,7 +80,8 @@ test('Send while offline keeps the draft, and does not send it on reconnecting',
 
   await tapButton(page, 'Review');
   await tapButton(page, 'Send by fax');
-  await expect(page.getByRole('alert')).toContainText("You're offline; we'll keep your draft.");
+  await expect(page.getByRole('alert')).toContainText('Not sent.');
+  await expect(getText(page, "You're offline; we'll keep your draft.")).toBeVisible();
   await page.context().setOffline(false);
   await getButton(page, form.PREVIEW_BUTTON_NAME).waitFor();
 

@@ -29,8 +29,8 @@ test("acceptance 4: grade 3 home care, 20 days at 3 hours, has a user's share of
 
   await expect(page.getByRole('radio', { name: 'Grade 3' })).toBeChecked();
   await expect(getButton(page, 'Service: Home care')).toBeVisible();
-  await expect(getText(page, /^Days a month\W*20\W*$/)).toBeVisible();
-  await expect(getText(page, /^Hours a visit\W*3 h\W*$/)).toBeVisible();
+  await expect(getText(page, /^Days per month\W*20\W*$/)).toBeVisible();
+  await expect(getText(page, /^Hours per visit\W*3 h\W*$/)).toBeVisible();
   await expect(getText(page, 'Total fee₩1,183,800')).toBeVisible();
   await expect(getText(page, 'Your share (15%)₩177,570')).toBeVisible();
 });

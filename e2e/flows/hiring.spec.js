@@ -87,7 +87,7 @@ test('a new résumé stays hidden, and filters the job list', async ({ page }) =
 
   await tapButton(page, 'Write my résumé');
   await getInput(page, 'Name').fill('고순덕');
-  await getInput(page, 'Licence number').fill('제2018-0004567호');
+  await getInput(page, 'License number').fill('제2018-0004567호');
   await tapButton(page, 'Next');
   await tapButton(page, 'Add an area');
   await tapRadio(page, '제주특별자치도');

@@ -27,5 +27,5 @@ test('the voice consent checkbox is in view', async ({ page }) => {
 test('the cost calculator opens with its inputs in view', async ({ page }) => {
   await navigateTo(page, 'CostCalculator');
 
-  await expect(getButton(page, 'Increase Days a month')).toBeInViewport({ ratio: 1 });
+  await expect(getButton(page, 'Increase Days per month')).toBeInViewport({ ratio: 1 });
 });

@@ -40,7 +40,7 @@ const QUESTIONS_BY_STEP = {
   guardian: 'Is there a guardian?',
   mail: 'Where should the result go?',
   reason: 'What has changed?',
-  health: 'Were they treated in the last 6 months?',
+  health: 'Any treatment for these in the last 6 months?',
   attachments: 'Add the documents',
 };
 

@@ -57,7 +57,7 @@ test('tests tab and questions', async ({ page }) => {
   await captureScreen(page, 'assessments/tab-unfinished');
   await tapButton(page, 'Discard this test');
   await captureScreen(page, 'assessments/tab-discard');
-  await tapButton(page, 'Delete');
+  await tapButton(page, 'Discard');
 
   await tapButton(page, /Quick test/);
   await answerQuickQuestions(page, { lastStep: 3 });
@@ -81,8 +81,7 @@ test('a result without a card', async ({ page }) => {
   await createCard(user);
   await openApp(page, user);
   await navigateTo(page, 'TestResult', { resultId });
-  await getButton(page, 'Choose a person').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'assessments/result-unassigned');
+  await captureScreen(page, 'assessments/result-unassigned', getButton(page, 'Choose a person'));
 });
 
 test('past results', async ({ page }) => {

@@ -56,8 +56,7 @@ test('attached files', async ({ page }) => {
 
   await tapButton(page, 'Cancel');
   await pickFile(page, NOTE_SECTION, await buildEncryptedPdfFile());
-  await getText(page, /password-protected/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'attachments/refused');
+  await captureScreen(page, 'attachments/refused', getText(page, /password-protected/));
 });
 
 test('pending upload', async ({ page }) => {
@@ -68,8 +67,7 @@ test('pending upload', async ({ page }) => {
 
   await page.route(UPLOAD_PATTERN, (route) => route.fulfill(SERVER_ERROR));
   await page.context().setOffline(false);
-  await getText(page, 'Not uploaded yet').waitFor();
-  await captureScreen(page, 'attachments/failed');
+  await captureScreen(page, 'attachments/failed', getText(page, 'Not uploaded yet'));
 
   await page.route(UPLOAD_PATTERN, () => {});
   await tapButton(page, 'Retry');
@@ -91,8 +89,7 @@ test('attachment list states', async ({ page }) => {
 
 test('packet viewer', async ({ page }) => {
   await openCompleteDraft(page);
-  await getButton(page, 'Print').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'packet/actions');
+  await captureScreen(page, 'packet/actions', getButton(page, PREVIEW_BUTTON_NAME));
 
   await tapButton(page, PREVIEW_BUTTON_NAME);
   await tapButton(page, 'Next page');

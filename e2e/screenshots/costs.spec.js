@@ -19,9 +19,9 @@ test('cost calculator', async ({ page, context }) => {
   await getText(page, "김순자's grade").waitFor();
   await captureScreen(page, 'costs/calculator');
 
-  await tapButton(page, 'Increase Hours a visit');
+  await tapButton(page, 'Increase Hours per visit');
   await captureScreen(page, 'costs/calculator-impossible');
-  await tapButton(page, 'Decrease Hours a visit');
+  await tapButton(page, 'Decrease Hours per visit');
 
   await tapButton(page, /^Reduction/);
   await captureScreen(page, 'costs/reductions');
@@ -29,7 +29,11 @@ test('cost calculator', async ({ page, context }) => {
 
   await tapButton(page, 'Add another service');
   await tapRadio(page, 'Grade 4');
-  await captureScreen(page, 'costs/calculator-over-cap');
+  await captureScreen(
+    page,
+    'costs/calculator-over-cap',
+    page.getByRole('radio', { name: 'Grade 4' }),
+  );
   await tapButton(page, 'Remove service 2');
 
   await tapButton(page, /^Service/);

@@ -2,7 +2,8 @@ import { test } from '@playwright/test';
 import { getDateIn } from '../support/dates.js';
 import { API_URL } from '../support/urls.js';
 import { getButton, getHeading, getInput, getText, tapButton, tapRadio } from '../support/app.js';
-import { attachPhoto } from '../support/attachments.js';
+import { pickFile } from '../support/attachments.js';
+import { buildPdfFile } from '../support/attachmentStep.js';
 import { captureAllStates, captureQueryStates, captureScreen } from '../support/capture.js';
 import { createSentApplication, openStatus } from '../support/delivery.js';
 
@@ -70,7 +71,8 @@ test('follow-up steps', async ({ page }) => {
   await tapButton(page, /^Doctor's note/);
   await captureScreen(page, 'follow-up/note');
   await tapButton(page, 'Fax it from the app');
-  await attachPhoto(page, "Doctor's note");
+  await pickFile(page, "Doctor's note", await buildPdfFile(1));
+  await getButton(page, 'Fax preview of File 1').waitFor();
   await captureScreen(page, 'follow-up/note-attach');
   await tapButton(page, 'Next');
   await getText(page, 'NHIS 전주남부지사').waitFor();

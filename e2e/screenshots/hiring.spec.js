@@ -60,10 +60,10 @@ test('job post editor', async ({ page }) => {
 test("a center's posts and offers", async ({ page }) => {
   await openApp(page, (await createOfferHistory()).partner);
   await tapTab(page, 'Jobs');
-  await getButton(page, /Awaiting reply/).waitFor();
+  await getButton(page, /awaiting reply/).waitFor();
   await captureAllStates(page, 'job-posts/list');
 
-  await tapButton(page, /Awaiting reply/);
+  await tapButton(page, /awaiting reply/);
   await captureAllStates(page, 'job-posts/detail');
   await tapButton(page, 'Offers for this post');
   await captureAllStates(page, 'job-posts/post-offers');
@@ -152,7 +152,7 @@ test('résumé editor', async ({ page }) => {
   await getInput(page, 'Name').fill('이정숙');
   await captureScreen(page, 'resume/step-1');
 
-  await getInput(page, 'Licence number').fill('2015-0012345');
+  await getInput(page, 'License number').fill('2015-0012345');
   await tapButton(page, 'Next');
   await tapButton(page, 'Add an area');
   await captureAllStates(page, 'resume/provinces', ['areas']);

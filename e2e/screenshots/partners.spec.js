@@ -85,8 +85,7 @@ test('center profile', async ({ page }) => {
   await captureScreen(page, 'partners/pin');
 
   await tapButton(page, 'Use my current location');
-  await getButton(page, 'Open phone settings').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'partners/pin-denied');
+  await captureScreen(page, 'partners/pin-denied', getButton(page, 'Open phone settings'));
   await captureQueryStates(page, 'partners/pin');
 });
 

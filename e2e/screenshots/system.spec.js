@@ -14,10 +14,8 @@ async function openTab(page, { permission, role, tabName }) {
 for (const permission of ['requestable', 'blocked']) {
   test(`notification settings, ${permission}`, async ({ page }) => {
     await openTab(page, { permission, tabName: 'Settings' });
-    await getButton(page, /^(Allow notifications|Open phone settings)$/).evaluate((button) =>
-      button.scrollIntoView({ block: 'center' }),
-    );
-    await captureScreen(page, `system/notifications-${permission}`);
+    const button = getButton(page, /^(Allow notifications|Open phone settings)$/);
+    await captureScreen(page, `system/notifications-${permission}`, button);
   });
 }
 

@@ -122,7 +122,7 @@ export async function fillPeople(page, applicantNumber) {
 }
 
 export async function fillHealthAndId(page, idTitle = "Agent's ID") {
-  await continueTo(page, 'Were they treated in the last 6 months?');
+  await continueTo(page, 'Any treatment for these in the last 6 months?');
   await tapRadio(page.getByRole('radiogroup', { name: 'Infectious disease' }), 'No');
   await tapRadio(page.getByRole('radiogroup', { name: 'Mental illness' }), 'Yes');
   await continueTo(page, 'Add the documents');

@@ -24,10 +24,17 @@ async function applySettings(settings) {
   for (let frame = 0; frame < 4; frame += 1) await new Promise(requestAnimationFrame);
 }
 
-async function captureVariants(page, name, variants) {
+/** Resizing moves the content, so this scrolls `anchor`, or else the first alert, into view. */
+function scrollToAnchor(anchor) {
+  const alert = document.querySelector('[role="alert"]:not([aria-hidden="true"] *)');
+  (anchor ?? alert)?.scrollIntoView({ block: anchor ? 'center' : 'nearest' });
+}
+
+async function captureVariants(page, name, variants, anchor) {
   for (const { suffix, viewport, settings } of variants) {
     await page.setViewportSize(viewport);
     await page.evaluate(applySettings, settings);
+    await page.evaluate(scrollToAnchor, anchor);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${suffix}.png` });
     await checkLayout(page, `${name}.${suffix}`);
   }
@@ -49,12 +56,15 @@ async function captureFullHeight(page, name) {
   await page.setViewportSize(PHONE_VIEWPORT);
 }
 
-/** Saves the screen in Korean, in English, 320 wide at the largest text, and at full height. */
-export async function captureScreen(page, name) {
+/**
+ * Saves the screen in Korean, in English, 320 wide at the largest text, and at full height. Each
+ * shows `anchorLocator`, if one is given.
+ */
+export async function captureScreen(page, name, anchorLocator) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   // A toast keeps the language in which it appeared.
   await expect(page.getByTestId('toast')).toHaveCount(0);
-  await captureVariants(page, name, CONTENT_VARIANTS);
+  await captureVariants(page, name, CONTENT_VARIANTS, await anchorLocator?.elementHandle());
   await captureFullHeight(page, name);
   await checkAccessibility(page, name);
 }

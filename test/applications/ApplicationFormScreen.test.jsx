@@ -181,7 +181,7 @@ test('the review of an incomplete draft leads to the first invalid step', async 
 
   await pressButton(user, 'Go to the first error');
 
-  expect(screen.getByText('Were they treated in the last 6 months?')).toBeOnTheScreen();
+  expect(screen.getByText('Any treatment for these in the last 6 months?')).toBeOnTheScreen();
 });
 
 test('offers no Send for a renewal whose grade has expired', async () => {
@@ -202,6 +202,16 @@ test('leads from an expired renewal to a first application', async () => {
   expect(await screen.findByRole('radio', { name: 'First-time application' })).toBeChecked();
 });
 
+test('choosing to retype a recent number removes the checksum error', async () => {
+  const { user } = await renderWithTypedNumber('400315-2999917');
+  await pressButton(user, 'Next');
+  await screen.findByText(/number isn't valid/);
+
+  await pressButton(user, /Oct 5, 2020/);
+
+  expect(screen.queryByText(/number isn't valid/)).toBeNull();
+});
+
 describe('after the filer changes', () => {
   async function renderWithChangedFiler(options) {
     const formData = { guardian: { status: 'none' }, mail: { addressee: 'applicant' } };
@@ -218,7 +228,7 @@ describe('after the filer changes', () => {
 
     await pressButton(user, 'Review');
 
-    expect(screen.getByText('Check that the ID belongs to whoever files.')).toBeOnTheScreen();
+    expect(screen.getByText('Check that the ID belongs to the person filing.')).toBeOnTheScreen();
   });
 
   test('the draft syncs the unconfirmed ID', async () => {

@@ -18,7 +18,7 @@ describe('cost calculator', () => {
   test('updates as the user edits, with no card and no server', async () => {
     const { user } = await renderScreen(CostCalculatorScreen);
 
-    await user.press(getButton('Increase Days a month'));
+    await user.press(getButton('Increase Days per month'));
 
     expect(await findHeadline('₩186,440')).toBeOnTheScreen();
   });
@@ -44,7 +44,7 @@ describe('cost calculator', () => {
   test('explains an impossible combination instead of pricing it', async () => {
     const { user } = await renderScreen(CostCalculatorScreen);
 
-    await user.press(getButton('Increase Hours a visit'));
+    await user.press(getButton('Increase Hours per visit'));
 
     expect(screen.getByText(/visits over 3 hours on only 4 days a month/)).toBeOnTheScreen();
     expect(screen.queryByText(/₩/)).not.toBeOnTheScreen();

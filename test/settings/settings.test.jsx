@@ -53,7 +53,7 @@ test('offers an operator no role switch', async () => {
   expect(screen.queryByRole('radio')).toBeNull();
 });
 
-test('credits the boundary data with its licence', async () => {
+test('credits the boundary data with its license', async () => {
   await renderScreen(CreditsScreen);
 
   expect(screen.getByText(/admdongkor \(CC BY 4\.0\)/)).toBeOnTheScreen();

@@ -6,6 +6,9 @@ import { Text, TextField, Touchable } from '@/components';
 import { DraftField } from './fields';
 import { useStepContext } from './StepContext';
 
+// All 14 characters fit a 320-point screen up to this scale.
+const MAX_TEXT_SCALE = 1.3;
+
 /** Hides the last six digits of a complete number while the input is not focused. */
 function MaskedInput({ value, ...inputProps }) {
   const [isFocused, setIsFocused] = useState(false);
@@ -13,6 +16,7 @@ function MaskedInput({ value, ...inputProps }) {
   return (
     <TextField
       icon="card-outline"
+      maxTextScale={MAX_TEXT_SCALE}
       inputMode="numeric"
       autoComplete="off"
       importantForAutofill="no"
@@ -28,12 +32,17 @@ function MaskedInput({ value, ...inputProps }) {
 /** After a checksum error, a link lets the user retype a number that has no check digit. */
 export function ResidentNumberField({ section }) {
   const { t } = useTranslation();
-  const { draft, control } = useStepContext();
+  const { draft, control, clearErrors } = useStepContext();
   const { errors } = useFormState({ control });
   const { residentNumber, residentNumberConfirmation } = draft.formData[section];
   const [isRetyping, setIsRetyping] = useState(Boolean(residentNumberConfirmation));
   const failsChecksum = validateResidentNumber(residentNumber).errorCode === 'invalid_checksum';
   const showsChecksumError = errors[section]?.residentNumber?.type === 'invalid_checksum';
+
+  function startRetyping() {
+    setIsRetyping(true);
+    clearErrors(`${section}.residentNumber`);
+  }
 
   return (
     <>
@@ -43,7 +52,7 @@ export function ResidentNumberField({ section }) {
         label={t('applications.fields.residentNumber')}
       />
       {showsChecksumError && !isRetyping && (
-        <Touchable className="-my-2 justify-center" onPress={() => setIsRetyping(true)}>
+        <Touchable className="-my-2 justify-center" onPress={startRetyping}>
           <Text variant="secondary" isBold color="purple" className="underline">
             {t('applications.fields.recentNumberLink')}
           </Text>

@@ -1,4 +1,4 @@
 import { createRequiredContext } from '@/contexts/createRequiredContext';
 
-/** The value is `{ draft, card, control, setField(fieldName, value) }`. */
+/** The value is `{ draft, card, control, clearErrors, setField(fieldName, value) }`. */
 export const [StepContext, useStepContext] = createRequiredContext('StepForm');

@@ -53,7 +53,9 @@ export function StepForm(props) {
       {draft.wasErased && STEPS_WITH_ERASED_VALUES.includes(step) && (
         <Notice tone="blue" icon="shield-checkmark" message={t('applications.erasure.resumed')} />
       )}
-      <StepContext value={{ draft, card, control: form.control, setField }}>
+      <StepContext
+        value={{ draft, card, control: form.control, clearErrors: form.clearErrors, setField }}
+      >
         <StepFields />
       </StepContext>
       {hasSignature(draft) && !STEPS_WITHOUT_SIGNED_CONTENT.includes(step) && (

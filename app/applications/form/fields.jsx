@@ -79,7 +79,12 @@ export function RelationshipField({ section }) {
 
   return (
     <View className="gap-2">
-      <DraftField name={name} icon="people-outline" label={t('applications.fields.relationship')} />
+      <DraftField
+        name={name}
+        icon="people-outline"
+        label={t('applications.fields.relationship')}
+        hint={t('applications.fields.relationshipHint')}
+      />
       <View className="flex-row flex-wrap gap-1.5">
         {Object.entries(COMMON_RELATIONSHIPS).map(([key, text]) => (
           <Chip

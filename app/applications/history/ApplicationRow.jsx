@@ -22,7 +22,7 @@ export function ApplicationRow({ application, showsName = false, isCardDeleted =
       description={details.filter(Boolean).join(' · ')}
       onPress={onPress}
     >
-      <View className="flex-row flex-wrap gap-1.5 pt-1">
+      <View className="flex-row flex-wrap gap-1.5">
         <StatusBadge application={application} />
         {isCardDeleted && (
           <Badge tone="gray" icon="lock-closed" label={t('applications.history.cardDeleted')} />

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Button, ErrorNotice } from '@/components';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSendApplication } from '../../delivery/useSendApplication';
 
 /** `mutate()` queues the packet of `packetQuery`, and first repeats that query if it failed. */
@@ -20,6 +21,13 @@ function useSendPacket(applicationId, packetQuery) {
       if (error.code === 'packet_outdated') packetQuery.refetch();
     },
   });
+}
+
+/** While the screen's offline banner is visible, this says only what the banner does not. */
+function SendErrorNotice({ error }) {
+  const isOnline = useIsOnline();
+  const repeatsBanner = error?.code === 'offline' && !isOnline;
+  return <ErrorNotice error={repeatsBanner ? { code: 'fax_not_sent' } : error} />;
 }
 
 /** The review's footer. While the draft has `fieldErrors`, its button opens the first invalid step. */
@@ -61,7 +69,7 @@ export function SendAction({ draft, packetQuery, fieldErrors, onCorrect }) {
   // Send replaces the Review button. It is busy at first, so a double tap on Review sends nothing.
   return (
     <>
-      <ErrorNotice error={sendPacket.error} />
+      <SendErrorNotice error={sendPacket.error} />
       <Button
         icon="send"
         label={t('applications.review.send')}

@@ -28,8 +28,7 @@ const SUMMARIZERS_BY_STEP = {
   address: ({ formData: { applicant } }, t) => [
     applicant.registeredAddress?.address,
     !applicant.livesAtRegisteredAddress &&
-      applicant.actualAddress &&
-      `${t('applications.addresses.actual')}: ${applicant.actualAddress.address}`,
+      `${t('applications.addresses.actual')}: ${applicant.actualAddress?.address ?? '–'}`,
   ],
   agent: ({ formData: { agent } }) =>
     summarizePerson({

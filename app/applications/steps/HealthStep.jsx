@@ -19,6 +19,7 @@ export function HealthStep() {
         name={name}
         as={SegmentedControl}
         accessibilityLabel={t(`applications.illnesses.${name}.label`)}
+        columnCount={2}
         options={options}
       />
     </Card>

@@ -14,5 +14,5 @@ export function describeEstimate(t, { kind, estimate }) {
 }
 
 export function formatTotal(t, { kind, total }) {
-  return t(`testResult.totals.${kind}`, { total });
+  return t(`testResult.totals.${kind}`, { total, count: total });
 }

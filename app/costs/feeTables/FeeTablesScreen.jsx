@@ -25,7 +25,7 @@ function FeeTableCard({ feeTable: { year, status, fees, editedAt } }) {
         description={description}
         onPress={() => navigation.navigate('FeeYear', { year })}
       >
-        <View className="flex-row flex-wrap gap-1.5 pt-1">
+        <View className="flex-row flex-wrap gap-1.5">
           <Badge tone={STATUS_TONES[status]} label={t(`feeTables.statuses.${status}`)} />
           <MissingFeesBadge fees={fees} />
         </View>

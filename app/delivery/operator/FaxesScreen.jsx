@@ -24,7 +24,7 @@ function FaxListItem({ fax, onPress }) {
         description={`${getDocumentName(fax, t)}\n${formatDateTime(fax.updatedAt)}`}
         onPress={onPress}
       >
-        <View className="flex-row flex-wrap items-center gap-2 pt-1">
+        <View className="flex-row flex-wrap items-center gap-2">
           <Badge tone={tone} label={label} />
           {fax.attempts > 0 && (
             <Text variant="caption" color="gray">

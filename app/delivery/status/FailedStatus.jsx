@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListRow, RowGroup } from '@/components';
+import { Button, ListRow, Notice, RowGroup } from '@/components';
 import { useToast } from '@/contexts/ToastContext';
 import { retryDelivery } from '@/services/deliveryService';
 import { PacketActions } from '../../applications/packet/PacketActions';
@@ -54,12 +54,16 @@ function FiledElsewhereRow({ delivery }) {
 }
 
 export function FailedStatus({ deliveryQuery }) {
+  const { t } = useTranslation();
   const delivery = deliveryQuery.data;
   const { applicationId, parentId, pageCount, erasedAt, isCardDeleted } = delivery;
   const buttons = useFailureButtons(delivery);
 
   return (
     <StatusLayout deliveryQuery={deliveryQuery} {...buttons}>
+      {erasedAt && !isCardDeleted && (
+        <Notice tone="blue" icon="shield-checkmark" message={t('errors.delivery_packet_erased')} />
+      )}
       <OtherFilingMethods delivery={delivery} />
       {!erasedAt && <PacketActions applicationId={applicationId} pageCount={pageCount} />}
       {!parentId && !isCardDeleted && <FiledElsewhereRow delivery={delivery} />}

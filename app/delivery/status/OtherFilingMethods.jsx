@@ -10,6 +10,7 @@ export function OtherFilingMethods({ delivery }) {
   const callPhone = usePhoneCall();
   const callKey =
     delivery.failureReason === 'outcomeUnknown' ? 'askDescription' : 'callDescription';
+  const visitKey = delivery.erasedAt ? 'erasedVisitDescription' : 'visitDescription';
 
   return (
     <Card spacing="none" className="px-5 pb-2 pt-5">
@@ -26,7 +27,7 @@ export function OtherFilingMethods({ delivery }) {
         icon="business"
         tone="blue"
         title={t('delivery.otherMethods.visitTitle')}
-        description={t('delivery.otherMethods.visitDescription', {
+        description={t(`delivery.otherMethods.${visitKey}`, {
           branchName: delivery.insurerBranch,
         })}
       />

@@ -17,8 +17,8 @@ function getReceiptMessage({ isDone }) {
   return { key: isDone ? 'done' : 'todo' };
 }
 
-function getVisitMessage({ isDone, followUp: { visitDate }, today }) {
-  if (!visitDate) return { key: isDone ? 'done' : 'todo' };
+function getVisitMessage({ isDone, delivery, followUp: { visitDate }, today }) {
+  if (!visitDate) return { key: isDone || delivery.isCardDeleted ? 'done' : 'todo' };
   if (isDone) return { key: 'visited', date: formatMonthDay(visitDate) };
   return { key: visitDate === today ? 'today' : 'scheduled', date: formatMonthDay(visitDate) };
 }

@@ -11,13 +11,13 @@ import { SentOfferList } from './SentOfferList';
 
 const SECTIONS = [...JOB_POST_STATUSES, 'offers'];
 
-function buildCountBadges(offerCounts) {
+function buildCountBadges(t, offerCounts) {
   return Object.entries(offerCounts)
     .filter(([, count]) => count > 0)
-    .map(([status, count]) => {
-      const { label, tone } = buildOfferBadge({ status });
-      return { label: `${label} ${count}`, tone };
-    });
+    .map(([status, count]) => ({
+      ...buildOfferBadge({ status }),
+      label: t(`jobPosts.offerCounts.${status}`, { count }),
+    }));
 }
 
 function JobPostList({ status, ...screenProps }) {
@@ -30,7 +30,7 @@ function JobPostList({ status, ...screenProps }) {
       renderItem={(post) => (
         <JobPostCard
           post={post}
-          badges={buildCountBadges(post.offerCounts)}
+          badges={buildCountBadges(t, post.offerCounts)}
           onPress={() => navigation.navigate('JobPostDetail', { jobPostId: post.id })}
         />
       )}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge, Card, Text } from '@/components';
+import { Badge, Card, Icon, Text } from '@/components';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { LEVEL_COUNT } from './usePartRecorder';
 
@@ -51,6 +51,7 @@ export function LevelMeter({ durationSeconds, levelsDb, expectsSpeech }) {
   if (isStacked) {
     return (
       <Card spacing="rows" className="flex-row items-center gap-3">
+        <Icon name="radio-button-on" color="rose" />
         <Waveform levelsDb={levelsDb} className="flex-1 gap-px" />
         {timer}
       </Card>
