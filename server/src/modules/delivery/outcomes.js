@@ -34,9 +34,11 @@ function recordDelivery(dependencies, { applicationId, faxId }) {
 
     // A fax that reached a number which an operator has since corrected did not reach the branch.
     const { faxNumber } = await findBranchRoute(transaction, delivery.regionCode);
-    if (attempt.faxNumber === faxNumber) await markSent(dependencies, transaction, delivery);
-    else if (attempt.status === 'pending')
+    if (attempt.faxNumber === faxNumber) {
+      await markSent(dependencies, transaction, delivery);
+    } else if (attempt.status === 'pending') {
       await countFailedAttempt(dependencies, transaction, delivery);
+    }
   });
 }
 
